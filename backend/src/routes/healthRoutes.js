@@ -1,0 +1,5 @@
+import * as controller from "../controllers/healthController.js";
+
+export function addHealthRoutes(router) {
+  router.get("/health", controller.getHealth);
+}
