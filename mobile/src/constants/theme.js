@@ -1,0 +1,56 @@
+import { MD3DarkTheme, MD3LightTheme, configureFonts } from "react-native-paper";
+import { DARK_TOKENS, LIGHT_TOKENS } from "@/constants/colors";
+import { FONTS } from "@/constants/typography";
+
+/** Fills every Material colour role from `tokens`, so that none of Paper's default purple shows. */
+function buildTheme(baseTheme, tokens) {
+  const { surface, onSurface, primary, onPrimary, primaryContainer } = tokens;
+  return {
+    ...baseTheme,
+    fonts: configureFonts({
+      config: { fontFamily: FONTS.regular, fontWeight: "normal", letterSpacing: 0 },
+    }),
+    colors: {
+      ...tokens,
+      onBackground: onSurface,
+      onPrimaryContainer: primary,
+      secondary: primary,
+      onSecondary: onPrimary,
+      tertiary: primary,
+      onTertiary: onPrimary,
+      tertiaryContainer: primaryContainer,
+      onTertiaryContainer: primary,
+      error: tokens.priceHigh,
+      onError: onPrimary,
+      errorContainer: tokens.priceHighContainer,
+      onErrorContainer: tokens.priceHigh,
+      surfaceDisabled: tokens.outlineVariant,
+      onSurfaceDisabled: tokens.onSurfaceVariant,
+      inversePrimary: DARK_TOKENS.primary,
+      shadow: "#000000",
+      scrim: "#000000",
+      backdrop: "rgba(0, 0, 0, 0.5)",
+      elevation: {
+        level0: "transparent",
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
+    },
+  };
+}
+
+export const THEMES = {
+  light: buildTheme(MD3LightTheme, LIGHT_TOKENS),
+  dark: buildTheme(MD3DarkTheme, DARK_TOKENS),
+};
+
+/** The theme colours and the icon of each verdict level. */
+export const VERDICT_STYLES = {
+  low: { color: "priceLow", container: "priceLowContainer", icon: "check-circle" },
+  medium: { color: "priceMedium", container: "priceMediumContainer", icon: "minus-circle" },
+  high: { color: "priceHigh", container: "priceHighContainer", icon: "arrow-up-circle" },
+  unknown: { color: "onSurfaceVariant", container: "surfaceVariant", icon: "help-circle" },
+};
