@@ -1,0 +1,11 @@
+import * as SecureStore from "expo-secure-store";
+
+const TOKEN_KEY = "cartellino.session-token";
+// A backup restored to another phone must not carry this device's session.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStorageAdapter = {
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};
