@@ -1,0 +1,89 @@
+import { Children } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { AppText, useColor } from "@/components/common/AppText";
+import { Icon } from "@/components/common/Icon";
+import { Touchable } from "@/components/common/Touchable";
+import { RADII, SPACING } from "@/constants/layout";
+
+const VARIANTS = {
+  primary: { background: "primary", color: "onPrimary" },
+  tonal: { background: "secondaryContainer", color: "onSecondaryContainer" },
+  neutral: { background: "surfaceVariant", color: "onSurface" },
+  danger: { background: "errorContainer", color: "error" },
+  text: { background: "transparent", color: "primary" },
+};
+
+/** @param {{ variant?: keyof typeof VARIANTS | { background: string, color: string } }} props */
+export function Button({
+  label,
+  icon,
+  variant = "primary",
+  isBusy = false,
+  disabled = false,
+  onPress,
+  style,
+}) {
+  const { background, color } = VARIANTS[variant] ?? variant;
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        { backgroundColor: useColor(background) },
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      <View style={[styles.content, isBusy && styles.hidden]}>
+        {icon && <Icon name={icon} size={20} color={color} />}
+        <AppText
+          variant={variant === "primary" ? "button" : "rowTitle"}
+          color={color}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+      {isBusy && <Spinner color={color} style={StyleSheet.absoluteFill} />}
+    </Touchable>
+  );
+}
+
+export function Spinner({ color = "primary", style }) {
+  return <ActivityIndicator color={useColor(color)} style={style} />;
+}
+
+/** Lays buttons side by side, and stacks them when their labels do not fit. */
+export function ButtonRow({ isEqualWidth = true, children }) {
+  const buttons = Children.toArray(children);
+  const minWidth = isEqualWidth ? `${100 / buttons.length - 3}%` : 0;
+  return (
+    <View style={styles.row}>
+      {buttons.map((button) => (
+        <View key={button.key} style={[styles.rowItem, { minWidth }]}>
+          {button}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 48,
+    justifyContent: "center",
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: RADII.control,
+  },
+  content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 8 },
+  label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
+  disabled: { opacity: 0.45 },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.gap, rowGap: 8 },
+  rowItem: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from "react-native";
+import { AppText, SecondaryText } from "@/components/common/AppText";
+import { Icon } from "@/components/common/Icon";
+import { Touchable } from "@/components/common/Touchable";
+import { SPACING } from "@/constants/layout";
+
+/**
+ * A picture, two lines of text and figures on the right. `action` is a control of its own at the end,
+ * outside the pressable part, so that a screen reader can reach it.
+ */
+export function Row({
+  leading,
+  title,
+  titleColor,
+  titleLines = 2,
+  badge,
+  subtitle,
+  trailing,
+  action,
+  onPress,
+  style,
+  ...props
+}) {
+  const Body = onPress ? Touchable : View;
+  return (
+    <View style={styles.row}>
+      <Body
+        accessible
+        onPress={onPress && (() => onPress())}
+        style={[styles.body, action && styles.bodyBeforeAction, style]}
+        {...props}
+      >
+        {leading}
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <AppText
+              variant="rowTitle"
+              color={titleColor}
+              numberOfLines={titleLines}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {badge}
+          </View>
+          {typeof subtitle === "string"
+            ? subtitle !== "" && <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText>
+            : subtitle}
+        </View>
+        {trailing}
+      </Body>
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+export function Chevron() {
+  return <Icon name="chevron-right" />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  body: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.side,
+    paddingVertical: 10,
+  },
+  bodyBeforeAction: { paddingRight: 0 },
+  texts: { flex: 1 },
+  titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  title: { flexShrink: 1 },
+  action: { paddingRight: 2 },
+});

@@ -1,0 +1,127 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { RowGroup } from "@/components/common/Card";
+import { IconButton } from "@/components/common/IconButton";
+import { StatusLine } from "@/components/common/StatusLine";
+import { Notice } from "@/components/feedback/Notice";
+import { SkeletonRows } from "@/components/feedback/Skeleton";
+import { SectionTitle } from "@/components/layout/Headers";
+import { ArrivalHighlight } from "@/components/price/ArrivalHighlight";
+import { PriceFigure } from "@/components/price/PriceFigure";
+import { QueuedEntryRow } from "@/components/price/QueuedEntryRow";
+import { ChainAvatar } from "@/components/store/ChainAvatar";
+import { StoreRow } from "@/components/store/StoreRow";
+import { useLocale } from "@/contexts/LocaleContext";
+import { useRecentPrices } from "@/hooks/queries/usePrices";
+import { useOutboxEntries, usePriceEntries } from "@/hooks/state/useOutbox";
+import { isPriceQueued } from "@/outbox/overlays";
+import { capitalizeText, joinDetails } from "@/utils/formatting";
+
+const FIRST_ROW_COUNT = 5;
+const ROW_COUNT_STEP = 10;
+
+function PriceRow({ price, isNew, onOpenMenu }) {
+  const { t, formatPrice, formatRelativeDay } = useLocale();
+  const day = formatRelativeDay(price.observedOn);
+  const subtitle = price.localId ? (
+    <StatusLine
+      icon="check-circle"
+      iconColor="primary"
+      text={joinDetails(t("prices.saved"), day)}
+    />
+  ) : (
+    joinDetails(capitalizeText(day), price.reporterNickname ?? t("prices.anonymous"))
+  );
+  const menuLabel = t("prices.menu", {
+    price: formatPrice(price.priceCents),
+    name: price.store.name,
+  });
+  return (
+    <View>
+      {isNew && <ArrivalHighlight />}
+      <StoreRow
+        store={price.store}
+        isPromo={price.isPromo}
+        subtitle={subtitle}
+        trailing={<PriceFigure priceCents={price.priceCents} />}
+        action={
+          <IconButton
+            icon="dots-vertical"
+            size={20}
+            color="onSurfaceVariant"
+            label={menuLabel}
+            onPress={onOpenMenu}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+/** Counts the prices that have arrived above the first one that this screen showed. */
+function useNewPriceCount(prices, isLoaded) {
+  const [initialIds, setInitialIds] = useState();
+  if (isLoaded && !initialIds) setInitialIds(prices.map(({ id }) => id));
+  const firstKnownIndex = prices.findIndex(({ id }) => initialIds?.includes(id) ?? true);
+  return firstKnownIndex === -1 ? prices.length : firstKnownIndex;
+}
+
+export function RecentPrices({ product, onOpenMenu }) {
+  const { t } = useLocale();
+  const { query, items } = useRecentPrices(product.id);
+  const entries = usePriceEntries(product).reverse();
+  const withdrawals = useOutboxEntries("withdrawal");
+  const [rowCount, setRowCount] = useState(FIRST_ROW_COUNT);
+  const prices = items.filter((price) => !isPriceQueued(price, [...entries, ...withdrawals]));
+  const newPriceCount = useNewPriceCount(prices, Boolean(query.data));
+
+  function showMore() {
+    setRowCount(rowCount + ROW_COUNT_STEP);
+    if (query.hasNextPage) query.fetchNextPage();
+  }
+
+  const hasRows = entries.length + prices.length > 0;
+  if (!hasRows && !query.isLoading && !query.isLoadingError) return null;
+  return (
+    <>
+      <SectionTitle title={t("prices.recent")} />
+      {hasRows && (
+        <RowGroup>
+          {entries.map((entry) => (
+            <QueuedEntryRow
+              key={entry.id}
+              entry={entry}
+              leading={<ChainAvatar store={entry.payload.store} />}
+              title={entry.payload.store.name}
+            />
+          ))}
+          {prices.slice(0, rowCount).map((price, index) => (
+            <PriceRow
+              key={price.id}
+              price={price}
+              isNew={index < newPriceCount}
+              onOpenMenu={() => onOpenMenu(price)}
+            />
+          ))}
+          {(prices.length > rowCount || query.hasNextPage) && (
+            <Button
+              variant="text"
+              label={t("common.showMore")}
+              isBusy={query.isFetchingNextPage}
+              onPress={showMore}
+            />
+          )}
+        </RowGroup>
+      )}
+      {query.isLoading && <SkeletonRows rowCount={3} />}
+      {query.isLoadingError && (
+        <Notice
+          tone="error"
+          message={t("prices.loadFailed")}
+          action={{ label: t("common.retry"), onPress: query.refetch }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+import { Path, Svg } from "react-native-svg";
+import { Spinner } from "@/components/common/Button";
+import { SCANNER_COLORS, WHITE } from "@/constants/colors";
+
+const WIDTH = 300;
+const HEIGHT = 208;
+const WINDOW_INSET = 8;
+const CORNERS = [
+  "M3 60V28Q3 3 28 3H60",
+  `M${WIDTH - 60} 3h32q25 0 25 25v32`,
+  `M${WIDTH - 3} ${HEIGHT - 60}v32q0 25-25 25h-32`,
+  `M60 ${HEIGHT - 3}h-32q-25 0-25-25v-32`,
+].join("");
+
+function ScanLine() {
+  const isMotionReduced = useReducedMotion();
+  const offset = useSharedValue(isMotionReduced ? 0 : -HEIGHT / 4);
+  useEffect(() => {
+    if (!isMotionReduced)
+      offset.set(withRepeat(withTiming(HEIGHT / 4, { duration: 1500 }), -1, true));
+  }, [isMotionReduced, offset]);
+  const sweepStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  return <Animated.View style={[styles.line, sweepStyle]} />;
+}
+
+/** The guide frame. Its window's shadow dims the rest of the camera image. */
+export function ScannerFrame({ isBusy }) {
+  return (
+    <View aria-hidden style={styles.frame}>
+      <View style={[styles.window, isBusy && styles.dimmed]}>
+        {isBusy ? <Spinner color={WHITE} /> : <ScanLine />}
+      </View>
+      <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
+        <Path d={CORNERS} stroke={WHITE} strokeWidth={5} strokeLinecap="round" fill="none" />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: WIDTH, height: HEIGHT, padding: WINDOW_INSET, pointerEvents: "none" },
+  window: {
+    flex: 1,
+    justifyContent: "center",
+    borderRadius: 18,
+    boxShadow: `0 0 0 1000px ${SCANNER_COLORS.mask}`,
+  },
+  dimmed: { backgroundColor: SCANNER_COLORS.mask },
+  line: { height: 4, marginHorizontal: 16, borderRadius: 2, backgroundColor: SCANNER_COLORS.line },
+});
