@@ -2,6 +2,7 @@ import { DEMO_PRODUCTS, DEMO_STORES } from "./demoCatalog.js";
 import { deriveFraction } from "./identifiers.js";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+const REPORT_INTERVAL_DAYS = 14;
 const CHAIN_FACTORS = {
   Lidl: 0.84,
   Eurospin: 0.88,
@@ -20,22 +21,23 @@ function isStocked(productIndex, storeIndex) {
   return storeIndex < 2 || deriveFraction("stock", productIndex, storeIndex) < share;
 }
 
-function listReportAges(deriveFor) {
-  const ages = [];
-  for (
-    let age = Math.floor(deriveFor("first") ** 2 * 20);
-    age < 365;
-    age += 18 + Math.floor(deriveFor("gap", age) * 30)
-  ) {
-    ages.push(age);
-  }
-  return ages;
+/** Each store has one recent report, and older ones on days that the product's stores share. */
+function listReportAges(product, deriveFor) {
+  const offset = Math.floor(deriveFraction(product.id) * REPORT_INTERVAL_DAYS);
+  const sharedAges = Array.from(
+    { length: 25 },
+    (_, index) => offset + (index + 1) * REPORT_INTERVAL_DAYS,
+  );
+  return [
+    Math.floor(deriveFor("latest") * 4),
+    ...sharedAges.filter((age) => deriveFor("visit", age) < 0.6),
+  ];
 }
 
 function buildStoreReports(product, store, userIds) {
   const deriveFor = (...parts) => deriveFraction(product.id, store.id, ...parts);
   const shelfFactor = (CHAIN_FACTORS[store.chain] ?? 1.02) * (0.9 + 0.2 * deriveFor("shelf"));
-  return listReportAges(deriveFor).map((age) => {
+  return listReportAges(product, deriveFor).map((age) => {
     const isPromo = deriveFor("promo", age) < 0.1;
     const inflationFactor = 1 - (0.07 * age) / 365;
     const cents = product.typicalCents * shelfFactor * inflationFactor * (isPromo ? 0.8 : 1);

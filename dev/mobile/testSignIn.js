@@ -1,0 +1,12 @@
+const SUBJECTS_BY_PROVIDER = { google: "shopper", apple: "moderator" };
+
+/** The development backend takes the ID token as the subject. `subject` overrides the seeded ones. */
+export function createTestSignIn(subject) {
+  return {
+    providers: ["apple", "google"],
+    requestIdToken: async (provider) => ({
+      idToken: subject ?? SUBJECTS_BY_PROVIDER[provider],
+      nonce: "test",
+    }),
+  };
+}

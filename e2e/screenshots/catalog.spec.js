@@ -1,0 +1,69 @@
+import { UNKNOWN_BARCODE, buildDemoPath, openProduct, searchText } from "../support/flows.js";
+import { defineScene } from "../support/scenes.js";
+
+defineScene("search", { path: buildDemoPath() }, async (phone) => {
+  await phone.findText(phone.t("prices.recent")).waitFor();
+  await phone.tap(phone.t("common.back"));
+  await phone.openTab("Search");
+  return phone.findText(phone.t("search.recent"));
+});
+
+defineScene("search-results", {}, async (phone) => {
+  await searchText(phone, "spagetti");
+  return phone.findText(phone.t("search.correction"));
+});
+
+defineScene("search-category", {}, async (phone) => {
+  await phone.openTab("Search");
+  await phone.tap(/^(Pantry|Dispensa)$/);
+  return phone.findText("Maionese");
+});
+
+defineScene("search-references", {}, async (phone) => {
+  await searchText(phone, "acme");
+  return phone.findText(phone.t("search.references.title"));
+});
+
+defineScene("product-form-prefilled", {}, async (phone) => {
+  await phone.typeBarcode("8001234567903");
+  return phone.findText(phone.t("productForm.notices.prefilled"));
+});
+
+defineScene("product-form-errors", { hasKeyboard: true }, async (phone) => {
+  await phone.typeBarcode(UNKNOWN_BARCODE);
+  await phone.tap(phone.t("productForm.save"));
+  return phone.findText(phone.t("form.required"));
+});
+
+defineScene("product-form-scale-label", {}, async (phone) => {
+  await phone.typeBarcode("2123456003499");
+  await phone.findText(phone.t("productForm.personalOn")).scrollIntoViewIfNeeded();
+  return phone.findText(phone.t("productForm.personalOn"));
+});
+
+defineScene("product-form-category", {}, async (phone) => {
+  await phone.typeBarcode(UNKNOWN_BARCODE);
+  await phone.tap(phone.t("productForm.category"));
+  return phone.findText(/^(Pantry|Dispensa)$/);
+});
+
+defineScene("product-form-discard", {}, async (phone) => {
+  await phone.typeBarcode(UNKNOWN_BARCODE);
+  await phone.fillField(phone.t("productForm.name"), "Taralli");
+  await phone.tap(phone.t("common.back"));
+  return phone.findText(phone.t("form.discard.title"));
+});
+
+defineScene("product-form-edit", { signIn: "apple" }, async (phone) => {
+  await openProduct(phone);
+  await phone.tap(phone.t("product.menu"));
+  await phone.tapText(phone.t("productForm.editTitle"));
+  return phone.findText(phone.t("productForm.save"));
+});
+
+defineScene("product-form-read-only", { signIn: "google" }, async (phone) => {
+  await openProduct(phone);
+  await phone.tap(phone.t("product.menu"));
+  await phone.tapText(phone.t("productForm.editTitle"));
+  return phone.findText(phone.t("productForm.readOnly.title"));
+});

@@ -1,0 +1,103 @@
+// Every screen that loads data, in each state that the scripted server can put it in.
+
+import { LONGEST_RESPONSES, PRODUCT_RESPONSES, buildScript } from "../../dev/scripted/scripts.js";
+import {
+  SCRIPTED_PRODUCT_PATH,
+  openFromProfile,
+  openShoppingList,
+  scanAndTypePrice,
+  searchText,
+} from "../support/flows.js";
+import { defineScene } from "../support/scenes.js";
+
+const FROM_PRODUCT = { path: SCRIPTED_PRODUCT_PATH };
+const SIGNED_IN = { signIn: "google" };
+
+const SCREENS = {
+  product: {
+    options: FROM_PRODUCT,
+    openScreen: () => {},
+    emptyKey: "verdict.none",
+    hasLongContent: true,
+  },
+  report: {
+    options: FROM_PRODUCT,
+    openScreen: (phone) => phone.tap(phone.t("report.title")),
+    emptyKey: "report.emptyMessage",
+    hasLongContent: true,
+  },
+  map: {
+    options: FROM_PRODUCT,
+    openScreen: (phone) => phone.tap(phone.t("product.showOnMap")),
+    emptyKey: "map.noPrices",
+    hasLongContent: true,
+  },
+  search: {
+    options: {},
+    openScreen: (phone) => searchText(phone, "tagliatelle"),
+    emptyKey: "search.empty.title",
+    hasLongContent: true,
+  },
+  list: {
+    options: SIGNED_IN,
+    openScreen: openShoppingList,
+    emptyKey: "list.empty.title",
+    hasLongContent: true,
+  },
+  "my-products": {
+    options: SIGNED_IN,
+    openScreen: (phone) => phone.openTab("MyProducts"),
+    emptyKey: "myProducts.favourites.empty.title",
+  },
+  "my-prices": {
+    options: SIGNED_IN,
+    openScreen: (phone) => openFromProfile(phone, "myPrices.title"),
+    emptyKey: "myPrices.empty.title",
+  },
+  devices: { options: SIGNED_IN, openScreen: (phone) => openFromProfile(phone, "devices.title") },
+  moderation: {
+    options: SIGNED_IN,
+    openScreen: (phone) => openFromProfile(phone, "moderation.title"),
+    emptyKey: "moderation.open.empty.title",
+  },
+};
+
+for (const [screenName, { options, openScreen, emptyKey, hasLongContent }] of Object.entries(
+  SCREENS,
+)) {
+  function defineState(stateName, script, findMarker) {
+    defineScene(`${screenName}-${stateName}`, { ...options, script }, async (phone) => {
+      await openScreen(phone);
+      return findMarker(phone);
+    });
+  }
+  const findLoadingMarker = (phone) =>
+    phone.findRole("progressbar").or(phone.findText(phone.t("common.loading")));
+
+  defineState("loading", buildScript("slow", PRODUCT_RESPONSES), findLoadingMarker);
+  defineState("error", buildScript("failing", PRODUCT_RESPONSES), (phone) =>
+    phone.findRole("button", phone.t("common.retry")),
+  );
+  defineState("offline", buildScript("slow", PRODUCT_RESPONSES), async (phone) => {
+    await findLoadingMarker(phone).waitFor();
+    await phone.setOffline(true);
+    return phone.findText(phone.t("states.offline.title"));
+  });
+  if (emptyKey)
+    defineState("empty", buildScript("empty", PRODUCT_RESPONSES), (phone) =>
+      phone.findText(phone.t(emptyKey)),
+    );
+  if (hasLongContent)
+    defineState("longest", buildScript("empty", LONGEST_RESPONSES), (phone) =>
+      phone.findText(/999[.,]99/),
+    );
+}
+
+defineScene(
+  "price-sheet-longest",
+  { script: buildScript("empty", LONGEST_RESPONSES), hasKeyboard: true },
+  async (phone) => {
+    await scanAndTypePrice(phone, "9999,99");
+    return phone.findText(phone.t("verdict.high"));
+  },
+);

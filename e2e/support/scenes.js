@@ -1,0 +1,76 @@
+import path from "node:path";
+import { expect } from "@playwright/test";
+import { test } from "./fixtures.js";
+
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../output/screenshots");
+const SETTLE_DELAY_MS = 700;
+const KEYBOARD_HEIGHT = 260;
+
+const PROFILES = {
+  light: {},
+  dark: {
+    colorScheme: "dark",
+    viewport: { width: 430, height: 932 },
+    insets: { top: 59, bottom: 34 },
+  },
+  "italian-small": {
+    language: "it",
+    viewport: { width: 360, height: 640 },
+    insets: { top: 24, bottom: 0 },
+  },
+  "italian-large-text": { language: "it", fontScale: 1.5 },
+};
+
+/** A browser has no font scale, so this enlarges what a phone would: all text but icons, tabs and pins. */
+function scaleText(fontScale) {
+  const elements = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input")].filter(
+    (element) => !element.closest("[role=tablist], [aria-hidden=true], [style*=max-content]"),
+  );
+  const styles = elements.map((element) =>
+    ["fontSize", "lineHeight"].map((name) => parseFloat(getComputedStyle(element)[name])),
+  );
+  elements.forEach((element, index) => {
+    const [fontSize, lineHeight] = styles[index];
+    // The amount field, which is the only text this large, does not scale.
+    if (fontSize > 36) return;
+    Object.assign(element.style, {
+      fontSize: `${fontSize * fontScale}px`,
+      lineHeight: `${lineHeight * fontScale}px`,
+    });
+  });
+}
+
+/** A browser shows no keyboard, so this takes its height from the app. */
+function reserveKeyboardSpace(height) {
+  Object.assign(document.querySelector("#root").style, {
+    height: `calc(100% - ${height}px)`,
+    overflow: "clip",
+  });
+  document.body.style.background = "#d2d5dd";
+}
+
+/**
+ * Defines the screenshot `name` in every profile. `arrange` brings the phone to the state, and returns
+ * a locator that is visible once the state is reached.
+ * @param {{ signIn?: "google" | "apple", hasKeyboard?: boolean }} options and those of `startPhone`
+ */
+export function defineScene(name, { signIn, hasKeyboard, ...phoneOptions }, arrange) {
+  for (const [profileName, profile] of Object.entries(PROFILES)) {
+    test(`${name} @${profileName}`, async ({ startPhone }) => {
+      const phone = await startPhone({ ...phoneOptions, profile });
+      if (signIn) await phone.signIn(signIn);
+
+      await expect(await arrange(phone)).toBeVisible();
+
+      if (hasKeyboard) await phone.page.evaluate(reserveKeyboardSpace, KEYBOARD_HEIGHT);
+      await phone.page.waitForTimeout(SETTLE_DELAY_MS);
+      if (profile.fontScale) {
+        await phone.page.evaluate(scaleText, profile.fontScale);
+        await phone.page.waitForTimeout(SETTLE_DELAY_MS);
+      }
+      await phone.page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, profileName, `${name}.png`),
+      });
+    });
+  }
+}
