@@ -31,10 +31,10 @@ test("a product's photo is public and cacheable", async () => {
   );
 });
 
-test("the thumbnail is 192 px", async () => {
+test("the thumbnail is 288 px", async () => {
   assert.equal(
     (await readServedMetadata(await uploadPhoto(user), { size: "thumbnail" })).width,
-    192,
+    288,
   );
 });
 

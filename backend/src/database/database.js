@@ -64,7 +64,9 @@ export function createDatabase({ databaseUrl, databasePoolSize, queryTimeoutMs }
     types,
   });
   pool.on("connect", (client) => {
-    client.on("error", (error) => logger.warn({ error }, "Database connection lost"));
+    client.on("error", (error) => {
+      if (!pool.ending) logger.warn({ error }, "Database connection lost");
+    });
   });
   // The pool repeats the error of an idle client, which the listener above has logged.
   pool.on("error", () => {});

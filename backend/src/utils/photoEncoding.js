@@ -3,7 +3,7 @@ import sharp from "sharp";
 import { ApiError } from "../errors/apiError.js";
 
 const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
-const THUMBNAIL_PIXELS = 192;
+const THUMBNAIL_PIXELS = 288;
 const JPEG_QUALITIES = [82, 60, 40, 20];
 
 function throwInvalidPhoto() {

@@ -109,15 +109,13 @@ export async function createPriceFixtures(productFields) {
 }
 
 export function postPrice(user, { product, store, ...fields }) {
-  return user
-    .post("/prices")
-    .send({
-      localId: randomUUID(),
-      productId: product.id,
-      storeId: store.id,
-      priceCents: 129,
-      ...fields,
-    });
+  return user.post("/prices").send({
+    localId: randomUUID(),
+    productId: product.id,
+    storeId: store.id,
+    priceCents: 129,
+    ...fields,
+  });
 }
 
 /** Saves a price, at a new store unless `fields.store` is given. */

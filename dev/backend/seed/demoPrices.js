@@ -29,7 +29,7 @@ function listReportAges(product, deriveFor) {
     (_, index) => offset + (index + 1) * REPORT_INTERVAL_DAYS,
   );
   return [
-    Math.floor(deriveFor("latest") * 4),
+    deriveFor("recent") < 0.5 ? 0 : 5,
     ...sharedAges.filter((age) => deriveFor("visit", age) < 0.6),
   ];
 }

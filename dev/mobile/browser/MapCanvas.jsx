@@ -42,6 +42,7 @@ export function MapCanvas({
   initialRegion,
   markers = [],
   userPosition,
+  onReady,
   onRegionChange,
   onPress,
 }) {
@@ -52,7 +53,10 @@ export function MapCanvas({
   const region = fitToCanvas(requestedRegion, size);
   useImperativeHandle(ref, () => ({ animateToRegion: (target) => setRegion(target) }));
 
-  const reportRegion = useEffectEvent(() => onRegionChange?.(region));
+  const reportRegion = useEffectEvent(() => {
+    onReady?.();
+    onRegionChange?.(region);
+  });
   useEffect(() => {
     const timer = setTimeout(() => reportRegion(), SETTLE_DELAY_MS);
     return () => clearTimeout(timer);

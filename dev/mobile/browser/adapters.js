@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Linking, TextInput } from "react-native";
+import { Dimensions, Linking, TextInput } from "react-native";
 import { buildConfiguration } from "../configuration";
 import { createTestSignIn } from "../testSignIn";
 import { BarcodeCamera } from "./BarcodeCamera";
@@ -11,9 +11,20 @@ const POSITION = { lat: 45.4715, lng: 9.2062 };
 const TOKEN_KEY = "cartellino.session-token";
 
 /** Defines what the app and its libraries call and react-native-web lacks. */
-function completeReactNative() {
+function completeReactNative({ fontScale = 1 }) {
+  const getDimensions = Dimensions.get;
+  Dimensions.get = (name) => ({ ...getDimensions(name), fontScale: Number(fontScale) });
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
   Linking.openSettings = async () => window.alert("A phone opens its system settings here.");
+}
+
+/** Removes what a browser does and a phone does not. */
+function disableBrowserBehavior() {
+  // Focusing a field of a sheet that is still sliding in would scroll the sheet's container.
+  const focusElement = HTMLElement.prototype.focus;
+  HTMLElement.prototype.focus = function focusWithoutScroll() {
+    focusElement.call(this, { preventScroll: Boolean(this.closest("[aria-modal]")) });
+  };
   document.head.insertAdjacentHTML(
     "beforeend",
     "<style>input { outline: none } * { scrollbar-width: none }</style>",
@@ -40,10 +51,14 @@ function watchPosition(onPosition) {
   return () => {};
 }
 
-/** The page's query can set `camera` and `location` to "blocked", a sign-in `subject` and the `api` URL. */
+/**
+ * The page's query can set `camera` and `location` to "blocked", a sign-in `subject`, the `fontScale`
+ * that layouts see, and the `api` URL.
+ */
 export function createAdapters() {
-  completeReactNative();
   const options = Object.fromEntries(new URLSearchParams(window.location.search));
+  completeReactNative(options);
+  disableBrowserBehavior();
   const configuration = buildConfiguration(window.location.hostname);
   return {
     configuration: { ...configuration, apiUrl: options.api ?? configuration.apiUrl },

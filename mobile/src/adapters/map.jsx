@@ -41,12 +41,15 @@ export function createMapAdapter(provider) {
     markers = [],
     userPosition,
     isStatic,
+    onReady,
     onRegionChange,
     onPress,
   }) {
     const { dark } = useTheme();
     return (
       <MapView
+        // Android reads the colour scheme only when it creates the map.
+        key={dark}
         ref={ref}
         style={StyleSheet.absoluteFill}
         provider={provider}
@@ -61,6 +64,7 @@ export function createMapAdapter(provider) {
         pitchEnabled={false}
         scrollEnabled={!isStatic}
         zoomEnabled={!isStatic}
+        onMapReady={onReady}
         onRegionChangeComplete={(region) => onRegionChange?.(region)}
         onPress={onPress}
       >

@@ -3,5 +3,6 @@ import { useWindowDimensions } from "react-native";
 const SHORT_SCREEN_HEIGHT = 720;
 
 export function useIsShortScreen() {
-  return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < SHORT_SCREEN_HEIGHT;
 }

@@ -12,12 +12,14 @@ export function useMapRegion(center, spanDegrees) {
   const mapRef = useRef(null);
   const [initialRegion] = useState(center ? buildRegion(center, spanDegrees) : ITALY_REGION);
   const [region, setRegion] = useState(initialRegion);
+  const [isReady, setIsReady] = useState(false);
   const isMotionReduced = useReducedMotion();
   const moveMap = (target) =>
     mapRef.current?.animateToRegion(target, isMotionReduced ? 1 : MOVE_DURATION_MS);
 
   const moveToCenter = useEffectEvent(() => moveMap(buildRegion(center, spanDegrees)));
-  const hasLateCenter = Boolean(center) && initialRegion === ITALY_REGION;
+  // A native map ignores a move before it is ready.
+  const hasLateCenter = isReady && Boolean(center) && initialRegion === ITALY_REGION;
   useEffect(() => {
     if (hasLateCenter) moveToCenter();
   }, [hasLateCenter]);
@@ -25,6 +27,11 @@ export function useMapRegion(center, spanDegrees) {
   return {
     region,
     moveMap,
-    canvasProps: { ref: mapRef, initialRegion, onRegionChange: setRegion },
+    canvasProps: {
+      ref: mapRef,
+      initialRegion,
+      onReady: () => setIsReady(true),
+      onRegionChange: setRegion,
+    },
   };
 }

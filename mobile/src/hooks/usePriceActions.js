@@ -36,6 +36,7 @@ export function usePriceActions() {
       t(isOnline ? "priceSheet.saved" : "priceSheet.queued", { price: formatPrice(priceCents) }),
       {
         product,
+        entryId: entry.id,
         onUndo: () => outbox.undoPrice(entry, replacedEntry).catch(showError),
       },
     );

@@ -1,8 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { AppText, SecondaryText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
 import { SPACING } from "@/constants/layout";
+
+/** The figures move under the texts when they would leave less than this. */
+const MIN_TEXT_WIDTH = 92;
 
 /**
  * A picture, two lines of text and figures on the right. `action` is a control of its own at the end,
@@ -21,6 +24,7 @@ export function Row({
   style,
   ...props
 }) {
+  const { fontScale } = useWindowDimensions();
   const Body = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
@@ -31,23 +35,25 @@ export function Row({
         {...props}
       >
         {leading}
-        <View style={styles.texts}>
-          <View style={styles.titleLine}>
-            <AppText
-              variant="rowTitle"
-              color={titleColor}
-              numberOfLines={titleLines}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            {badge}
+        <View style={styles.columns}>
+          <View style={[styles.texts, trailing && { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
+            <View style={styles.titleLine}>
+              <AppText
+                variant="rowTitle"
+                color={titleColor}
+                numberOfLines={titleLines}
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              {badge}
+            </View>
+            {typeof subtitle === "string"
+              ? subtitle !== "" && <SecondaryText numberOfLines={3}>{subtitle}</SecondaryText>
+              : subtitle}
           </View>
-          {typeof subtitle === "string"
-            ? subtitle !== "" && <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText>
-            : subtitle}
+          {trailing}
         </View>
-        {trailing}
       </Body>
       {action && <View style={styles.action}>{action}</View>}
     </View>
@@ -70,6 +76,14 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   bodyBeforeAction: { paddingRight: 0 },
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: 10,
+  },
   texts: { flex: 1 },
   titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
   title: { flexShrink: 1 },

@@ -10,7 +10,10 @@ function PricePin({ marker, level, isSelected }) {
   const { formatPrice, formatNumber } = useLocale();
   const { background, text } = PIN_COLORS[level];
   return (
-    <View style={[styles.pill, isSelected && styles.selectedPill, { backgroundColor: background }]}>
+    <View
+      testID="price-pin"
+      style={[styles.pill, isSelected && styles.selectedPill, { backgroundColor: background }]}
+    >
       <AppText variant={isSelected ? "rowPrice" : "chip"} color={text} allowFontScaling={false}>
         {formatPrice(marker.price.priceCents)}
       </AppText>

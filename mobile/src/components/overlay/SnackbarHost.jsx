@@ -11,7 +11,9 @@ import { Row } from "@/components/common/Row";
 import { StatusLine } from "@/components/common/StatusLine";
 import { ProductThumbnail } from "@/components/product/ProductThumbnail";
 import { SPACING } from "@/constants/layout";
+import { useLocale } from "@/contexts/LocaleContext";
 import { useServices } from "@/contexts/ServicesContext";
+import { useUnsentEntries } from "@/hooks/state/useOutbox";
 
 const DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -37,15 +39,16 @@ function Snackbar({ message, icon = "check-circle", isError, product, action }) 
     action.onPress();
   }
 
+  const iconColor = isError ? "error" : "primary";
   const content = product
     ? {
         leading: <ProductThumbnail product={product} size={44} />,
         title: product.name,
         titleLines: 1,
-        subtitle: <StatusLine icon={icon} iconColor="primary" text={message} />,
+        subtitle: <StatusLine icon={icon} iconColor={iconColor} text={message} />,
       }
     : {
-        leading: <Icon name={icon} color={isError ? "error" : "primary"} />,
+        leading: <Icon name={icon} color={iconColor} />,
         title: message,
         titleLines: 5,
       };
@@ -62,6 +65,14 @@ function Snackbar({ message, icon = "check-circle", isError, product, action }) 
 export function SnackbarHost() {
   const snackbar = useStore(useServices().feedbackStore, (state) => state.snackbar);
   const insets = useSafeAreaInsets();
+  const { t } = useLocale();
+  // The server can refuse a price while its snackbar still says "saved".
+  const isRefused = useUnsentEntries().some(({ id }) => id === snackbar?.entryId);
+  const refusal = isRefused && {
+    message: t("outbox.notSent"),
+    icon: "alert-circle",
+    isError: true,
+  };
   return (
     snackbar && (
       <Animated.View
@@ -70,7 +81,7 @@ export function SnackbarHost() {
         exiting={FadeOut}
         style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
       >
-        <Snackbar {...snackbar} />
+        <Snackbar {...snackbar} {...refusal} />
       </Animated.View>
     )
   );

@@ -26,4 +26,4 @@ export function PriceFigure({
   );
 }
 
-const styles = StyleSheet.create({ figure: { maxWidth: "48%", alignItems: "flex-end" } });
+const styles = StyleSheet.create({ figure: { alignItems: "flex-end" } });

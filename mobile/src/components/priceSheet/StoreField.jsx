@@ -34,7 +34,9 @@ export function StoreField({ store, error, isCompact, onPress }) {
             {error}
           </SecondaryText>
         ) : (
-          details
+          <SecondaryText numberOfLines={1} ellipsizeMode="middle">
+            {details}
+          </SecondaryText>
         )
       }
       trailing={

@@ -1,22 +1,45 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { AppText, SecondaryText } from "@/components/common/AppText";
 import { StatusLine } from "@/components/common/StatusLine";
+import { Touchable } from "@/components/common/Touchable";
 import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
+import { Sheet, SheetBody } from "@/components/overlay/Sheet";
 import { ProductThumbnail } from "@/components/product/ProductThumbnail";
 import { RADII, SPACING } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useCategories } from "@/hooks/queries/useCategories";
+import { useSheet } from "@/hooks/useSheet";
 import { joinDetails } from "@/utils/formatting";
 
 const PHOTO_SIZE = 96;
 const LONG_NAME_LENGTH = 40;
 
+function PhotoSheet({ product, onClose }) {
+  const { width } = useWindowDimensions();
+  return (
+    <Sheet title={product.name} onClose={onClose}>
+      <SheetBody>
+        <ProductThumbnail product={product} size={width - 2 * SPACING.side} />
+      </SheetBody>
+    </Sheet>
+  );
+}
+
 export function ProductHeader({ product }) {
   const { t, formatSize, getCategoryName } = useLocale();
+  const { sheet, openSheet } = useSheet();
   const category = useCategories().findCategory(product.categoryId);
   return (
     <View style={styles.header}>
-      <ProductThumbnail product={product} size={PHOTO_SIZE} />
+      <Touchable
+        aria-label={t("product.enlargePhoto")}
+        aria-hidden={!product.photoKey}
+        disabled={!product.photoKey}
+        onPress={() => openSheet(PhotoSheet, { product })}
+      >
+        <ProductThumbnail product={product} size={PHOTO_SIZE} />
+      </Touchable>
+      {sheet}
       <View style={styles.texts}>
         <AppText
           role="heading"

@@ -1,4 +1,3 @@
-import { StyleSheet } from "react-native";
 import { SecondaryText } from "@/components/common/AppText";
 import { Row } from "@/components/common/Row";
 import { PriceFigure } from "@/components/price/PriceFigure";
@@ -9,12 +8,7 @@ import { joinDetails } from "@/utils/formatting";
 function LowestPrice({ product }) {
   const { t, formatUnitPrice } = useLocale();
   const { lowestPriceCents } = product;
-  if (lowestPriceCents === null)
-    return (
-      <SecondaryText align="right" style={styles.noPrice}>
-        {t("product.noPrice")}
-      </SecondaryText>
-    );
+  if (lowestPriceCents === null) return <SecondaryText>{t("product.noPrice")}</SecondaryText>;
   return (
     <PriceFigure
       prefix={t("product.from")}
@@ -36,5 +30,3 @@ export function ProductRow({ product, thumbnailSize, ...rowProps }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ noPrice: { maxWidth: "32%" } });

@@ -8,7 +8,8 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useCategoryStyle } from "@/hooks/queries/useCategories";
 import { useSession } from "@/hooks/state/useSession";
 
-const MAX_THUMBNAIL_POINTS = 64;
+// The server's 288 px thumbnail fills this many points on a 3× screen.
+const MAX_THUMBNAIL_POINTS = 96;
 
 /** The photo of a product or reference, over its category's icon on a tinted tile. */
 export function ProductThumbnail({ product, size = 52, localUri }) {
@@ -32,7 +33,7 @@ export function ProductThumbnail({ product, size = 52, localUri }) {
           width: size,
           height: size,
           backgroundColor: tint,
-          borderRadius: isLarge ? RADII.card : RADII.thumbnail,
+          borderRadius: size >= MAX_THUMBNAIL_POINTS ? RADII.card : RADII.thumbnail,
         },
       ]}
     >

@@ -8,11 +8,7 @@ import { Chevron, Row } from "@/components/common/Row";
 export function SettingRow({ icon, value, count, isDestructive, isBusy, onPress, ...rowProps }) {
   const trailing = (
     <View style={styles.trailing}>
-      {value && (
-        <SecondaryText align="right" style={styles.value}>
-          {value}
-        </SecondaryText>
-      )}
+      {value && <SecondaryText>{value}</SecondaryText>}
       {count > 0 && <Badge label={count} color="onPrimary" background="primary" />}
       {isBusy ? <Spinner /> : onPress && !isDestructive && <Chevron />}
     </View>
@@ -36,6 +32,5 @@ export function SettingRow({ icon, value, count, isDestructive, isBusy, onPress,
 }
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: "45%", flexDirection: "row", alignItems: "center", gap: 4 },
-  value: { flexShrink: 1 },
+  trailing: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

@@ -49,7 +49,7 @@ export function ListItemRow({ item, comparison, onChange, onRemove }) {
             >
               {product.name}
             </AppText>
-            <SecondaryText>
+            <SecondaryText numberOfLines={2}>
               {joinDetails(formatSize(product), !isChecked && priceText)}
             </SecondaryText>
           </Touchable>

@@ -7,11 +7,15 @@ import { PriceFigure } from "@/components/price/PriceFigure";
 import { StoreRow } from "@/components/store/StoreRow";
 import { RADII, SPACING } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
+import { useDistanceFormatter } from "@/hooks/state/useLocation";
+import { joinDetails } from "@/utils/formatting";
+import { getStreet } from "@/utils/stores";
 
 /** What to buy at each of the two stores of the best split. */
 export function SplitSheet({ bestSplit, items, onClose }) {
   const { t, formatPrice } = useLocale();
   const { colors } = useTheme();
+  const formatStoreDistance = useDistanceFormatter();
   const values = {
     total: formatPrice(bestSplit.totalCents),
     saving: formatPrice(bestSplit.savingCents),
@@ -48,6 +52,7 @@ export function SplitSheet({ bestSplit, items, onClose }) {
           >
             <StoreRow
               store={basket.store}
+              subtitle={joinDetails(getStreet(basket.store), formatStoreDistance(basket.store))}
               trailing={<PriceFigure priceCents={basket.totalCents} />}
             />
             {basket.items.map(renderItem)}

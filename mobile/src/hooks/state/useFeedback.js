@@ -17,8 +17,8 @@ export function useFeedback() {
     showError: (error) =>
       showSnackbar(describeError(error), { icon: "alert-circle", isError: true }),
 
-    showUndo(message, { product, onUndo }) {
-      showSnackbar(message, { product, action: { label: t("common.undo"), onPress: onUndo } });
+    showUndo(message, { onUndo, ...options }) {
+      showSnackbar(message, { ...options, action: { label: t("common.undo"), onPress: onUndo } });
     },
 
     /** @returns {Promise<boolean | undefined>} the button pressed, or undefined when dismissed */
