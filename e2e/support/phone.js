@@ -18,7 +18,13 @@ function createTranslator(language) {
 
 /** Opens the preview in a browser context of its own, which stands for one phone. */
 export async function openPhone(browser, { path = "/", query, profile }) {
-  const { language, colorScheme, viewport, insets } = { ...DEFAULT_PROFILE, ...profile };
+  const {
+    language,
+    colorScheme,
+    viewport,
+    insets,
+    fontScale = 1,
+  } = { ...DEFAULT_PROFILE, ...profile };
   const context = await browser.newContext({
     viewport,
     colorScheme,
@@ -30,7 +36,9 @@ export async function openPhone(browser, { path = "/", query, profile }) {
   const pageErrors = [];
   page.on("pageerror", (error) => pageErrors.push(error));
   await (await context.newCDPSession(page)).send("Emulation.setSafeAreaInsetsOverride", { insets });
-  await page.goto(`${process.env.PREVIEW_URL}${path}?${new URLSearchParams(query)}`);
+  await page.goto(
+    `${process.env.PREVIEW_URL}${path}?${new URLSearchParams({ ...query, fontScale })}`,
+  );
 
   const t = createTranslator(language);
   // The last match is the topmost: sheets and dialogs follow the screens in the document.

@@ -47,6 +47,8 @@ function reserveKeyboardSpace(height) {
     overflow: "clip",
   });
   document.body.style.background = "#d2d5dd";
+  if (!document.activeElement.closest("[aria-modal]"))
+    document.activeElement.scrollIntoView({ block: "center" });
 }
 
 /**
