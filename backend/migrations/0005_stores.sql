@@ -23,10 +23,23 @@ CREATE TABLE stores (
   CHECK (merged_into <> id)
 );
 CREATE INDEX stores_earth_point_index ON stores USING gist (earth_point) WHERE status = 'active';
-CREATE INDEX stores_coordinates_index ON stores (lat, lng) INCLUDE (id) WHERE status = 'active';
 CREATE INDEX stores_search_index ON stores USING gin (list_search_keys('', search_words))
   WHERE status = 'active';
+CREATE INDEX stores_chain_index ON stores (chain) WHERE status = 'active';
 CREATE INDEX stores_name_index ON stores (name, id) WHERE status = 'active';
 CREATE INDEX stores_hidden_index ON stores (id) WHERE status = 'hidden';
 CREATE INDEX stores_creator_index ON stores (created_by) WHERE created_by IS NOT NULL;
 CREATE INDEX stores_merged_into_index ON stores (merged_into) WHERE merged_into IS NOT NULL;
+
+-- Counts the changes to stores, so that a server can tell whether its copy of their positions is current.
+CREATE TABLE store_revision (revision bigint NOT NULL);
+INSERT INTO store_revision VALUES (0);
+
+CREATE FUNCTION increment_store_revision() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE store_revision SET revision = revision + 1;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER stores_increment_revision AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON stores
+  EXECUTE FUNCTION increment_store_revision();

@@ -79,3 +79,15 @@ test("inverted bounds are refused", async () => {
     "bounds",
   );
 });
+
+test("a store is on the map as soon as it is created, and off it as soon as it is hidden", async () => {
+  const bounds = "45.9,11,46.1,11.2";
+  const listMarkerIds = async () => listIds((await getMarkers({ bounds })).body.markers);
+  await listMarkerIds();
+
+  const store = await createStore(user, { lat: 46, lng: 11.1 });
+  assert.deepEqual(await listMarkerIds(), [store.id]);
+
+  await hideTarget("store", store);
+  assert.deepEqual(await listMarkerIds(), []);
+});

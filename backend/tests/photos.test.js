@@ -14,6 +14,7 @@ import {
 import { database, guest, mediaStorage, signIn } from "./support/testServer.js";
 
 const user = await signIn();
+const jpeg = await createImage().toBuffer();
 
 async function readServedMetadata(photoKey, query) {
   const response = await user.get(`/media/${photoKey}`).query(query).expect(200);
@@ -63,7 +64,7 @@ test("a photo over 500 KB is refused", async () => {
 for (const [description, content] of Object.entries({
   text: Buffer.from("not an image"),
   "an SVG": Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
-  "a truncated JPEG": (await createImage().toBuffer()).subarray(0, 700),
+  "a truncated JPEG": jpeg.subarray(0, 700),
 })) {
   test(`${description} is refused as a photo`, async () => {
     assertError(await postPhoto(user, content), 422, "invalid_photo", "photo");

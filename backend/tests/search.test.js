@@ -36,6 +36,8 @@ for (const [expectedName, texts] of Object.entries({
     "caffe\u0300",
     "macinato caffè",
     "sole mac",
+    "caffè macinato 250g",
+    "macinato di caffè",
     "8001234567897",
     "8 001234",
   ],

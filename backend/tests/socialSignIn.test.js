@@ -9,6 +9,7 @@ import { CLIENT_IDS, startIdentityProvider } from "./support/identityProvider.js
 import { buildSignInInput, createClient, server, startInstance } from "./support/testServer.js";
 
 const identityProvider = await startIdentityProvider();
+const otherKeyPair = await generateKeyPair("RS256");
 
 function startVerifyingInstance({
   clientIds = CLIENT_IDS,
@@ -63,7 +64,7 @@ for (const provider of ["google", "apple"]) {
 }
 
 for (const [description, options] of Object.entries({
-  "another signing key": { signingKey: (await generateKeyPair("RS256")).privateKey },
+  "another signing key": { signingKey: otherKeyPair.privateKey },
   "no signature": { signingKey: null },
   "another issuer": { claims: { iss: "https://other.example" } },
   "another audience": { claims: { aud: CLIENT_IDS.apple } },

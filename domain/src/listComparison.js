@@ -1,32 +1,36 @@
 import { computeMedianCents } from "./statistics.js";
 
 const MIN_SPLIT_SAVING_CENTS = 100;
+/** Higher than any real total, and small enough for exact sums. */
+const MISSING_COST = 2 ** 40;
 
 /**
  * @typedef {object} ListItem
  * @property {string} productId
  * @property {number} packCount
- * @property {[storeIndex: number, priceCents: number][]} prices at most one for each store
+ * @property {[storeId: string, priceCents: number][]} prices at most one for each store
  *
  * @typedef {object} Offer what the items cost at one store
  * @property {object} store
- * @property {Float64Array} costs cents for all packs of each item; Infinity where it has no price
+ * @property {Float64Array} costs cents for all packs of each item; `MISSING_COST` where it has no price
  */
 
+const isPriced = (cost) => cost < MISSING_COST;
 const sumNumbers = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 
 /** @returns {Offer[]} one for each store that has at least one price */
 function buildOffers(items, stores) {
   const offers = stores.map((store) => ({
     store,
-    costs: new Float64Array(items.length).fill(Infinity),
+    costs: new Float64Array(items.length).fill(MISSING_COST),
   }));
+  const costsByStoreId = new Map(offers.map(({ store, costs }) => [store.id, costs]));
   items.forEach(({ packCount, prices }, itemIndex) => {
-    for (const [storeIndex, priceCents] of prices) {
-      offers[storeIndex].costs[itemIndex] = packCount * priceCents;
+    for (const [storeId, priceCents] of prices) {
+      costsByStoreId.get(storeId)[itemIndex] = packCount * priceCents;
     }
   });
-  return offers.filter(({ costs }) => costs.some(Number.isFinite));
+  return offers.filter(({ costs }) => costs.some(isPriced));
 }
 
 function rankStores(items, offers) {
@@ -36,11 +40,11 @@ function rankStores(items, offers) {
   );
   return offers
     .map(({ store, costs }) => {
-      const pricedItemCount = costs.filter(Number.isFinite).length;
+      const pricedItemCount = costs.filter(isPriced).length;
       return {
         store,
         totalCents: sumNumbers(
-          costs.map((cost, index) => (Number.isFinite(cost) ? cost : estimates[index])),
+          costs.map((cost, index) => (isPriced(cost) ? cost : estimates[index])),
         ),
         pricedItemCount,
         estimatedItemCount: items.length - pricedItemCount,
@@ -54,13 +58,15 @@ function rankStores(items, offers) {
     );
 }
 
-/** Sums the lower cost of each item, and stops early once the sum passes `limitCents`. */
-function sumLowerCosts(firstCosts, secondCosts, limitCents) {
-  let totalCents = 0;
-  for (let index = 0; index < firstCosts.length && totalCents <= limitCents; index += 1) {
-    totalCents += Math.min(firstCosts[index], secondCosts[index]);
+/** Sums min(a, b) as (a + b - |a - b|) / 2, which has no branch and is several times faster here. */
+function sumLowerCosts(firstCosts, secondCosts) {
+  let doubledCents = 0;
+  for (let index = 0; index < firstCosts.length; index += 1) {
+    const first = firstCosts[index];
+    const second = secondCosts[index];
+    doubledCents += first + second - Math.abs(first - second);
   }
-  return totalCents;
+  return doubledCents / 2;
 }
 
 function hasLowerCost(offer, otherOffer) {
@@ -73,7 +79,7 @@ function findCheapestPair(offers, maxTotalCents) {
   let limitCents = maxTotalCents;
   offers.forEach((first, firstIndex) => {
     for (const second of offers.slice(firstIndex + 1)) {
-      const totalCents = sumLowerCosts(first.costs, second.costs, limitCents);
+      const totalCents = sumLowerCosts(first.costs, second.costs);
       if (totalCents <= limitCents && hasLowerCost(first, second) && hasLowerCost(second, first)) {
         cheapestPair = [first, second];
         limitCents = totalCents - 1;
@@ -118,7 +124,7 @@ function findCheapestPrice({ productId, packCount }, itemIndex, offers) {
 /**
  * Ranks `stores` by their total for `listItems` and finds the best split across two of them.
  * @param {ListItem[]} listItems the unticked items
- * @param {object[]} stores nearest first, which decides a tie
+ * @param {{ id: string }[]} stores those of all the prices, nearest first, which decides a tie
  */
 export function compareShoppingList(listItems, stores) {
   const items = listItems.filter(({ prices }) => prices.length > 0);

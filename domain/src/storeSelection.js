@@ -1,7 +1,7 @@
 import { computeDistanceMeters } from "./geo.js";
 
 const PRESELECT_RADIUS_METERS = 200;
-const REMEMBERED_RADIUS_METERS = 500;
+export const REMEMBERED_RADIUS_METERS = 500;
 const REMEMBERED_DURATION_MS = 3 * 60 * 60 * 1000;
 
 /** Returns `stores` nearest first, each with its `distanceMeters` from `position`. */

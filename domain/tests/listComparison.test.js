@@ -3,7 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { compareShoppingList } from "../src/listComparison.js";
 
-const STORES = ["a", "b", "c", "d", "e"];
+const STORES = [0, 1, 2, 3, 4].map((id) => ({ id }));
 
 /** @param {(number | null)[][]} table a row for each item, with its price at each store or null */
 function compareTable(table, packCounts = []) {
@@ -22,7 +22,7 @@ test("a missing price is estimated at the item's median", () => {
   ]);
 
   assert.deepEqual(stores[1], {
-    store: "c",
+    store: STORES[2],
     totalCents: 400,
     pricedItemCount: 1,
     estimatedItemCount: 1,
@@ -44,7 +44,7 @@ test("a store with prices for fewer than half of the items is not ranked", () =>
 
   assert.deepEqual(
     stores.map(({ store }) => store),
-    ["a"],
+    [STORES[0]],
   );
 });
 
@@ -59,8 +59,8 @@ test("a split that saves exactly one euro is offered with what to buy where", ()
       savingCents: 100,
       isSavingApproximate: false,
       baskets: [
-        { store: "a", totalCents: 100, items: [{ productId: "product-0", priceCents: 100 }] },
-        { store: "b", totalCents: 100, items: [{ productId: "product-1", priceCents: 100 }] },
+        { store: STORES[0], totalCents: 100, items: [{ productId: "product-0", priceCents: 100 }] },
+        { store: STORES[1], totalCents: 100, items: [{ productId: "product-1", priceCents: 100 }] },
       ],
     },
   );

@@ -1,35 +1,28 @@
 import sql from "sql-template-tag";
 import { selectStorePrices } from "./priceFragments.js";
-import { includeIf, joinById } from "./sqlFragments.js";
-import { STORE_COLUMNS, mapStoreRow } from "./storeFragments.js";
 
-/**
- * Groups the stores inside `bounds` by grid cell. With `scope`, only those with a current price.
- * `memberIds` are the first `memberLimit` store ids of a cell or, with `scope`, its report ids from
- * the lowest price up.
- */
-export function listMapCells(database, { bounds, cellSize, memberLimit, scope }) {
-  const points = scope
-    ? sql`
-      SELECT prices.id, price_cents, lat, lng
-      FROM (${selectStorePrices(scope)}) AS prices ${joinById(sql`stores`, sql`prices.store_id`)}`
-    : sql`SELECT id, lat, lng FROM stores WHERE status = 'active'`;
-  return database.query(sql`
-    SELECT floor(lat / ${cellSize.lat}) AS "rowIndex", floor(lng / ${cellSize.lng}) AS "columnIndex",
-      count(*) AS "storeCount", sum(lat) / count(*) AS lat, sum(lng) / count(*) AS lng,
-      min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east,
-      to_json(
-        (array_agg(id ${includeIf(scope, () => sql`ORDER BY price_cents, id`)}))[1:${memberLimit}]
-      ) AS "memberIds"
-    FROM (${points}) AS points
-    WHERE lat BETWEEN ${bounds.south} AND ${bounds.north}
-      AND lng BETWEEN ${bounds.west} AND ${bounds.east}
-    GROUP BY 1, 2`);
+const snapshotsByDatabase = new WeakMap();
+
+async function readStorePoints(database) {
+  const points = await database.query(sql`SELECT id, lat, lng FROM stores WHERE status = 'active'`);
+  return { points, pointsById: new Map(points.map((point) => [point.id, point])) };
 }
 
-export async function listStoresByIds(database, storeIds) {
-  const rows = await database.query(
-    sql`SELECT ${STORE_COLUMNS} FROM stores WHERE id = ANY(${storeIds})`,
-  );
-  return rows.map((row) => mapStoreRow(row));
+/**
+ * Returns the position of every active store, which a map of the whole country needs. They are read
+ * again only when `store_revision` has changed, so the copy in memory is never stale.
+ */
+export async function loadStorePoints(database) {
+  const { revision } = await database.queryRow(sql`SELECT revision FROM store_revision`);
+  if (snapshotsByDatabase.get(database)?.revision !== revision) {
+    const result = readStorePoints(database);
+    snapshotsByDatabase.set(database, { revision, result });
+    result.catch(() => snapshotsByDatabase.delete(database));
+  }
+  return snapshotsByDatabase.get(database).result;
+}
+
+export function listCurrentAmounts(database, scope) {
+  return database.query(sql`
+    SELECT id, store_id AS "storeId", price_cents AS "priceCents" FROM (${selectStorePrices(scope)}) AS prices`);
 }

@@ -90,30 +90,49 @@ export async function listOwnPrices(database, { userId, afterId, rowCount }) {
   }));
 }
 
+const PARALLEL_QUERY_COUNT = 3;
+
 /**
- * Lists the recommendable current prices of `productIds` at the stores `storeIds`, which lie in `area`.
- * @returns {Promise<Map<string, [storeIndex: number, priceCents: number][]>>} by product id
+ * Runs `selectRows(currentPrices)` for each of `productIds`. The products are divided between several
+ * connections, since one query uses one core.
  */
-export async function listAreaPrices(database, { productIds, storeIds, viewerId, area }) {
-  const prices = selectStorePrices({ productId: sql`listed.product_id`, viewerId, area });
-  const storeIndexes = JSON.stringify(Object.fromEntries(storeIds.map((id, index) => [id, index])));
-  const rows = await database.query(sql`
-    SELECT listed.product_id, (
-      SELECT json_agg(ARRAY[store_index, price_cents]) FROM (
-        SELECT (${storeIndexes}::jsonb -> store_id::text)::integer AS store_index, price_cents
-        FROM (${prices}) AS prices WHERE ${matchRecommendable()} OFFSET 0
-      ) AS indexed_prices
-      WHERE store_index IS NOT NULL
-    ) AS prices
-    FROM unnest(${productIds}::uuid[]) AS listed (product_id)`);
-  return new Map(rows.map((row) => [row.product_id, row.prices]));
+async function queryEachProduct(database, { productIds, viewerId, area }, selectRows) {
+  const currentPrices = selectStorePrices({ productId: sql`listed.id`, viewerId, area });
+  const queries = Array.from(
+    { length: Math.min(PARALLEL_QUERY_COUNT, productIds.length) },
+    (_, part) => {
+      const partIds = productIds.filter((_id, index) => index % PARALLEL_QUERY_COUNT === part);
+      return database.query(sql`
+      SELECT listed.id AS listed_id, selected.* FROM unnest(${partIds}::uuid[]) AS listed (id)
+      CROSS JOIN LATERAL (${selectRows(currentPrices)}) AS selected`);
+    },
+  );
+  return (await Promise.all(queries)).flat();
 }
 
-/** Lists the cheapest recommendable price in `area` of each of `productIds` that has one. */
-export async function listCheapestAreaPrices(database, { productIds, viewerId, area }) {
-  const prices = selectStorePrices({ productId: sql`listed.product_id`, viewerId, area });
-  const rows = await database.query(sql`
-    SELECT cheapest.* FROM unnest(${productIds}::uuid[]) AS listed (product_id)
-    CROSS JOIN LATERAL (${selectCheapestPrice(prices, area.center)}) AS cheapest`);
-  return rows.map((row) => mapPriceRow(row, { viewerId, near: area.center }));
+/**
+ * Lists the recommendable current prices of `scope.productIds` in `scope.area`.
+ * @returns {Promise<Map<string, [storeId: string, priceCents: number][]>>} by product id
+ */
+export async function listAreaPrices(database, scope) {
+  // One row for each product: thousands of small rows take longer to parse than to select.
+  const rows = await queryEachProduct(
+    database,
+    scope,
+    (currentPrices) => sql`
+    SELECT string_agg(store_id::text, ',') AS store_ids, to_json(array_agg(price_cents)) AS amounts
+    FROM (${currentPrices}) AS prices WHERE ${matchRecommendable()} HAVING count(*) > 0`,
+  );
+  const listPrices = (row) =>
+    row.store_ids.split(",").map((storeId, index) => [storeId, row.amounts[index]]);
+  return new Map(rows.map((row) => [row.listed_id, listPrices(row)]));
+}
+
+/** Lists the cheapest recommendable price in `scope.area` of each of `scope.productIds` that has one. */
+export async function listCheapestAreaPrices(database, scope) {
+  const near = scope.area.center;
+  const rows = await queryEachProduct(database, scope, (currentPrices) =>
+    selectCheapestPrice(currentPrices, near),
+  );
+  return rows.map((row) => mapPriceRow(row, { viewerId: scope.viewerId, near }));
 }

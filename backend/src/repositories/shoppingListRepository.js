@@ -1,6 +1,8 @@
 import sql from "sql-template-tag";
 import { mapProductRow, selectProductColumns } from "./productFragments.js";
 
+const IN_LIST_ORDER = sql`ORDER BY shopping_list_items.created_at, products.id`;
+
 function selectVisibleItems(columns, userId) {
   return sql`
     SELECT ${columns}
@@ -11,12 +13,19 @@ function selectVisibleItems(columns, userId) {
 export async function listItems(database, userId) {
   const rows = await database.query(sql`
     ${selectVisibleItems(sql`${selectProductColumns()}, pack_count, is_checked`, userId)}
-    ORDER BY shopping_list_items.created_at, products.id`);
+    ${IN_LIST_ORDER}`);
   return rows.map((row) => ({
     product: mapProductRow(row),
     packCount: row.pack_count,
     isChecked: row.is_checked,
   }));
+}
+
+export function listUncheckedItems(database, userId) {
+  const columns = sql`product_id AS "productId", pack_count AS "packCount"`;
+  return database.query(
+    sql`${selectVisibleItems(columns, userId)} AND NOT is_checked ${IN_LIST_ORDER}`,
+  );
 }
 
 /** Counts the user's items under a lock, so that concurrent additions cannot pass the limit. */

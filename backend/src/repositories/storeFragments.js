@@ -5,8 +5,9 @@ export const STORE_COLUMNS = sql`
   stores.id AS store_id, stores.chain, stores.name AS store_name, stores.address_text,
   stores.lat, stores.lng`;
 
+/** The subquery makes a generic plan compute the point once, and not for every row. */
 export function selectDistanceTo({ lat, lng }) {
-  return sql`(earth_point <-> compute_earth_point(${lat}, ${lng}))`;
+  return sql`(earth_point <-> (SELECT compute_earth_point(${lat}, ${lng})))`;
 }
 
 /** A condition on `stores`: active and within `radiusMeters` of `center`. */

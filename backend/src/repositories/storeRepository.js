@@ -4,11 +4,11 @@ import { STORE_COLUMNS, mapStoreRow, matchArea, selectDistanceTo } from "./store
 
 const STATE_COLUMNS = sql`id, status, created_by AS "createdBy", merged_into AS "mergedInto"`;
 
-/** OFFSET 0 keeps the text match on its index, whatever the order of the enclosing query. */
-function selectActiveStores(text) {
+/** Callers follow a text match with OFFSET 0, which keeps it on its index whatever the sort order. */
+function matchActiveStores(text) {
   return sql`
-    SELECT * FROM stores WHERE status = 'active'
-    ${includeIf(text, () => sql`AND list_search_keys('', search_words) @> split_words(${text}) OFFSET 0`)}`;
+    status = 'active'
+    ${includeIf(text, () => sql`AND list_search_keys('', search_words) @> split_words(${text})`)}`;
 }
 
 function mapPageRow(row, near) {
@@ -37,32 +37,55 @@ export async function lockStoreCreation(transaction) {
   await transaction.query(sql`SELECT pg_advisory_xact_lock(hashtext('store_creation'), 0)`);
 }
 
-export async function findStore(database, storeId) {
-  const row = await database.queryRow(
-    sql`SELECT ${STORE_COLUMNS} FROM stores WHERE id = ${storeId}`,
+export async function listStoresByIds(database, storeIds) {
+  const rows = await database.query(
+    sql`SELECT ${STORE_COLUMNS} FROM stores WHERE id = ANY(${storeIds})`,
   );
-  return row && mapStoreRow(row);
+  return rows.map((row) => mapStoreRow(row));
 }
 
+export async function findStore(database, storeId) {
+  const [store] = await listStoresByIds(database, [storeId]);
+  return store;
+}
+
+/** Common text, such as "via", fills its page from the nearest stores. Rare text uses its own index. */
 export async function listNearestStores(database, { near, text, after, rowCount }) {
   const distance = selectDistanceTo(near);
-  const limit = inlineInteger(rowCount);
-  // The index orders by distance alone, so ties are fetched whole and ordered by id afterwards.
-  const rows = await database.query(sql`
-    SELECT * FROM (
-      SELECT ${STORE_COLUMNS}, ${distance} AS sort_value FROM (${selectActiveStores(text)}) AS stores
-      ${includeIf(after, () => sql`WHERE (${distance}, id) > (${after.value}, ${after.id})`)}
-      ORDER BY sort_value FETCH FIRST ${limit} ROWS WITH TIES
-    ) AS nearest
-    ORDER BY sort_value, store_id LIMIT ${limit}`);
-  return rows.map((row) => mapPageRow(row, near));
+
+  async function listMatches({ candidateCondition, candidateLimit, condition }) {
+    const rows = await database.query(sql`
+      SELECT ${STORE_COLUMNS}, sort_value FROM (
+        SELECT *, ${distance} AS sort_value FROM stores WHERE ${candidateCondition}
+        ${includeIf(after, () => sql`AND (${distance}, id) > (${after.value}, ${after.id})`)}
+        ${candidateLimit}
+      ) AS stores
+      ${includeIf(condition, () => sql`WHERE ${condition}`)}
+      ORDER BY sort_value, store_id LIMIT ${inlineInteger(rowCount)}`);
+    return rows.map((row) => mapPageRow(row, near));
+  }
+
+  const nearestMatches = await listMatches({
+    candidateCondition: matchActiveStores(),
+    // The index orders by distance alone, so ties are fetched whole and ordered by id afterwards.
+    candidateLimit: sql`ORDER BY sort_value FETCH FIRST ${inlineInteger(text ? 4 * rowCount : rowCount)} ROWS WITH TIES`,
+    condition: text && matchActiveStores(text),
+  });
+  if (!text || nearestMatches.length === rowCount) return nearestMatches;
+  return listMatches({
+    candidateCondition: matchActiveStores(text),
+    candidateLimit: sql`OFFSET 0`,
+  });
 }
 
 export async function listStoresByName(database, { text, after, rowCount }) {
   const rows = await database.query(sql`
-    SELECT ${STORE_COLUMNS}, name AS sort_value FROM (${selectActiveStores(text)}) AS stores
-    ${includeIf(after, () => sql`WHERE (name, id) > (${after.value}, ${after.id})`)}
-    ORDER BY name, id LIMIT ${inlineInteger(rowCount)}`);
+    SELECT * FROM (
+      SELECT ${STORE_COLUMNS}, name AS sort_value FROM stores WHERE ${matchActiveStores(text)}
+      ${includeIf(after, () => sql`AND (name, id) > (${after.value}, ${after.id})`)}
+      ${includeIf(text, () => sql`OFFSET 0`)}
+    ) AS candidates
+    ORDER BY sort_value, store_id LIMIT ${inlineInteger(rowCount)}`);
   return rows.map((row) => mapPageRow(row));
 }
 
@@ -74,13 +97,13 @@ export async function listStoresInArea(database, area) {
   return rows.map((row) => mapStoreRow(row, area.center));
 }
 
-/** Lists the chains that match `text`, each in its most common spelling. */
+/** Lists those of the largest chains that match `text`, each in its most common spelling. */
 export async function listChains(database, { text, rowCount }) {
   const rows = await database.query(sql`
     SELECT (array_agg(chain ORDER BY store_count DESC, chain))[1] AS name
     FROM (
-      SELECT chain, count(*) AS store_count FROM (${selectActiveStores(text)}) AS stores
-      GROUP BY chain ORDER BY store_count DESC LIMIT 100
+      SELECT chain, count(*) AS store_count FROM stores WHERE status = 'active'
+      GROUP BY chain ORDER BY store_count DESC LIMIT 200
     ) AS spellings
     WHERE list_search_keys('', list_search_words(chain)) @> (SELECT split_words(${text}))
     GROUP BY split_words(chain)

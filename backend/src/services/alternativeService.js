@@ -6,7 +6,7 @@ import { buildSinglePage } from "../utils/pagination.js";
 import { getProduct } from "./productService.js";
 
 const ALTERNATIVE_COUNT = 3;
-const CANDIDATE_COUNT = 200;
+const CANDIDATE_COUNT = 100;
 
 export async function listAlternatives(context, productId, { area }) {
   const { database, user } = context;

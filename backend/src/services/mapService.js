@@ -1,65 +1,55 @@
-import * as mapRepository from "../repositories/mapRepository.js";
+import { groupPoints, summarizePoints } from "@cartellino/domain/mapGrid";
+import { listCurrentAmounts, loadStorePoints } from "../repositories/mapRepository.js";
 import { listPricesByIds } from "../repositories/priceRepository.js";
+import { listStoresByIds } from "../repositories/storeRepository.js";
 import { resolvePriceScope } from "./priceQueryService.js";
 
-const MAX_UNGROUPED_STORES = 40;
-// The bounds touch at most one more cell than this in each direction: 77 markers.
-const GRID = { rowCount: 10, columnCount: 6 };
-
-/** A power of two keeps the cells in place while the map pans. */
-function computeCellDegrees(spanDegrees, cellCount) {
-  return 2 ** Math.ceil(Math.log2(spanDegrees / cellCount));
+function buildMarker(group) {
+  const [{ id, lat, lng }] = group;
+  if (group.length === 1) return { id, lat, lng, storeCount: 1 };
+  return { id: `group:${id}`, storeCount: group.length, ...summarizePoints(group) };
 }
 
-/** @returns {Promise<Map<string, { store?: object, price?: object }>>} by member id */
-async function loadMembers(database, memberIds, scope) {
-  if (scope) {
-    const prices = await listPricesByIds(database, memberIds, scope.viewerId);
-    return new Map(prices.map((price) => [price.id, { price }]));
-  }
-  const stores = await mapRepository.listStoresByIds(database, memberIds);
-  return new Map(stores.map((store) => [store.id, { store }]));
+async function listStoreMarkers({ database }, bounds) {
+  const groups = groupPoints((await loadStorePoints(database)).points, bounds);
+  const singleIds = groups.filter((group) => group.length === 1).map(([{ id }]) => id);
+  const stores = await listStoresByIds(database, singleIds);
+  return groups
+    .map(buildMarker)
+    .map((marker) => ({ ...marker, store: stores.find(({ id }) => id === marker.id) }));
 }
 
-function buildStoreMarker(member) {
-  const { id, lat, lng } = member.store ?? member.price.store;
-  return { id, lat, lng, storeCount: 1, ...member };
+function findCheapestPoint(group) {
+  return group.reduce((cheapest, point) =>
+    point.priceCents < cheapest.priceCents ? point : cheapest,
+  );
 }
 
-function buildGroupMarker(cell, { price }) {
-  const { rowIndex, columnIndex, lat, lng, storeCount, south, west, north, east } = cell;
-  const bounds = { south, west, north, east };
-  return {
-    id: `cell:${rowIndex}:${columnIndex}`,
-    lat,
-    lng,
-    storeCount,
-    bounds,
-    ...(price && { price }),
-  };
+async function listPriceMarkers(context, bounds, productId) {
+  const { database } = context;
+  const scope = await resolvePriceScope(context, productId);
+  const amounts = await listCurrentAmounts(database, scope);
+  const { pointsById } = await loadStorePoints(database);
+  // A store can be hidden between the two reads.
+  const points = amounts
+    .filter(({ storeId }) => pointsById.has(storeId))
+    .map(({ id: priceId, storeId, priceCents }) => {
+      const { id, lat, lng } = pointsById.get(storeId);
+      return { id, lat, lng, priceId, priceCents };
+    });
+
+  const groups = groupPoints(points, bounds);
+  const priceIds = groups.map((group) => findCheapestPoint(group).priceId);
+  const prices = await listPricesByIds(database, priceIds, scope.viewerId);
+  return groups.map((group, index) => ({
+    ...buildMarker(group),
+    price: prices.find(({ id }) => id === priceIds[index]),
+  }));
 }
 
 export async function listMarkers(context, { bounds, productId }) {
-  const { database } = context;
-  const scope = productId && (await resolvePriceScope(context, productId));
-  const cells = await mapRepository.listMapCells(database, {
-    bounds,
-    scope,
-    memberLimit: MAX_UNGROUPED_STORES,
-    cellSize: {
-      lat: computeCellDegrees(bounds.north - bounds.south, GRID.rowCount),
-      lng: computeCellDegrees(bounds.east - bounds.west, GRID.columnCount),
-    },
-  });
-  const storeCount = cells.reduce((sum, cell) => sum + cell.storeCount, 0);
-  const isGroup = (cell) => storeCount > MAX_UNGROUPED_STORES && cell.storeCount > 1;
-
-  const shownIds = cells.flatMap((cell) => (isGroup(cell) ? cell.memberIds[0] : cell.memberIds));
-  const members = await loadMembers(database, shownIds, scope);
-  const markers = cells.flatMap((cell) =>
-    isGroup(cell)
-      ? buildGroupMarker(cell, members.get(cell.memberIds[0]))
-      : cell.memberIds.map((id) => buildStoreMarker(members.get(id))),
-  );
-  return { markers, storeCount };
+  const markers = await (productId
+    ? listPriceMarkers(context, bounds, productId)
+    : listStoreMarkers(context, bounds));
+  return { markers, storeCount: markers.reduce((sum, { storeCount }) => sum + storeCount, 0) };
 }

@@ -49,21 +49,19 @@ export function removeItem(context, productId, { updatedAt }) {
 }
 
 export async function compareStores({ database, user }, { area }) {
-  const [items, stores] = await Promise.all([
-    shoppingListRepository.listItems(database, user.id),
+  const items = await shoppingListRepository.listUncheckedItems(database, user.id);
+  const productIds = items.map(({ productId }) => productId);
+  const [stores, pricesByProductId] = await Promise.all([
     listStoresInArea(database, area),
+    listAreaPrices(database, { productIds, viewerId: user.id, area }),
   ]);
-  const remainingItems = items.filter(({ isChecked }) => !isChecked);
-  const pricesByProductId = await listAreaPrices(database, {
-    productIds: remainingItems.map(({ product }) => product.id),
-    storeIds: stores.map(({ id }) => id),
-    viewerId: user.id,
-    area,
-  });
-  const pricedItems = remainingItems.map(({ product, packCount }) => ({
-    productId: product.id,
-    packCount,
-    prices: pricesByProductId.get(product.id) ?? [],
+  // A store can be created or hidden between the two reads.
+  const storeIds = new Set(stores.map(({ id }) => id));
+  const pricedItems = items.map((item) => ({
+    ...item,
+    prices: (pricesByProductId.get(item.productId) ?? []).filter(([storeId]) =>
+      storeIds.has(storeId),
+    ),
   }));
   return compareShoppingList(pricedItems, stores);
 }

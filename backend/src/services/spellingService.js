@@ -3,6 +3,8 @@ import { normalizeText } from "@cartellino/domain/text";
 import { findCompletions, findUseCounts } from "../repositories/vocabularyRepository.js";
 
 const CORRECTABLE_WORD = /^(?=.*[a-z]).{3,20}$/;
+// Connectives and sizes, which people type whether or not the name has them.
+const OPTIONAL_WORD = /^(di?|del|della|a|al|all|alla|e|con|in|\d+(g|gr|kg|ml|cl|l))$/;
 const MAX_CORRECTED_WORDS = 6;
 const MIN_PARTIAL_WORD_LENGTH = 5;
 const MAX_CORRECTIONS = 8;
@@ -59,11 +61,12 @@ export async function listCorrections(database, text, { minUseRatio, hasPrefixMa
 
   const corrections = new Set([
     normalizeText(text.replace(/['’`´]/g, "")),
+    words.filter((word) => !OPTIONAL_WORD.test(word)).join(" "),
     ...singleReplacements
       .slice(0, MAX_CORRECTIONS)
       .map((entry) => applyReplacements(words, [entry])),
     applyReplacements(words, bestForEveryWord),
   ]);
   corrections.delete(words.join(" "));
-  return [...corrections];
+  return [...corrections].filter(Boolean);
 }

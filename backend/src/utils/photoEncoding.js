@@ -6,6 +6,9 @@ const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
 const THUMBNAIL_PIXELS = 288;
 const JPEG_QUALITIES = [82, 60, 40, 20];
 
+// No photo is decoded twice, so libvips's cache would only hold memory.
+sharp.cache(false);
+
 function throwInvalidPhoto() {
   throw new ApiError("invalid_photo", "photo must be a complete JPEG, PNG or WebP image", {
     field: "photo",

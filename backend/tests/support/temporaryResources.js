@@ -12,6 +12,7 @@ import { loadEnvironment, parseSettings } from "../../src/settings.js";
 
 const cleanups = [];
 
+// This runs once the tests declared so far have ended, so a file must not await between declarations.
 after(async () => {
   for (const runCleanup of cleanups.reverse()) await runCleanup();
 });
