@@ -27,7 +27,7 @@ function RunningApp({ services }) {
       <QueryClientProvider client={services.queryClient}>
         <AppearanceProvider theme={theme} language={language}>
           <ErrorBoundary>
-            <AppNavigation />
+            {(hasRestarted) => <AppNavigation startsOnScan={hasRestarted} />}
           </ErrorBoundary>
         </AppearanceProvider>
       </QueryClientProvider>

@@ -49,6 +49,19 @@ test("after a cold start offline, a recently viewed product opens with its price
   await expectText("Latest: Conad");
 });
 
+test("offline in a store, a favourite says where it is cheaper, from what was loaded at home", async () => {
+  const { user, product, position } = await createMarket();
+  await user.send("PUT", `/favourites/${product.id}`);
+  const home = { ...position, lat: position.lat - 0.02 };
+  const phone = await startPhone({ user, position: home, apiUrl: getBackendUrl() });
+  await waitFor(() => expect(phone.readStoredText().match(/boundaryPrices/g)).toHaveLength(2));
+
+  await phone.restart({ isOnline: false, position });
+  await openProduct(product);
+
+  await expectText("€1.00 less at Lidl");
+});
+
 async function queuePriceByBarcode(phone, barcode) {
   await expectText("Pam · Via Roma 1");
   phone.setOnline(false);

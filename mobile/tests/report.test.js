@@ -40,3 +40,14 @@ test("touching the chart shows the median of the nearest day", async () => {
   await expectText(/^Median on /);
   expect(chart).toHaveAccessibilityValue({ text: /€1.30/ });
 });
+
+test("a price can be flagged from its row in the report", async () => {
+  await openReport();
+
+  await tap("Conad");
+  await tap("Flag this price");
+  await tap("Duplicate", "radio");
+  await tap("Send flag");
+
+  await expectText(/A moderator will look at it/);
+});

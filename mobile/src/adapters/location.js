@@ -2,7 +2,7 @@ import * as Location from "expo-location";
 import { convertPermission } from "@/adapters/permissions";
 
 const WATCH_OPTIONS = {
-  accuracy: Location.Accuracy.Balanced,
+  accuracy: Location.Accuracy.High,
   distanceInterval: 20,
   mayShowUserSettingsDialog: false,
 };

@@ -40,7 +40,8 @@ function AppEffects() {
   return null;
 }
 
-export function AppNavigation() {
+/** With `startsOnScan`, the link that launched the app is not opened. */
+export function AppNavigation({ startsOnScan }) {
   const { dark, colors } = useTheme();
   const [isReady, setIsReady] = useState(false);
   const theme = {
@@ -49,7 +50,12 @@ export function AppNavigation() {
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <NavigationContainer theme={theme} linking={LINKING} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      theme={theme}
+      linking={LINKING}
+      initialState={startsOnScan ? { routes: [{ name: "Tabs" }] } : undefined}
+      onReady={() => setIsReady(true)}
+    >
       <StatusBar style={dark ? "light" : "dark"} />
       <RootNavigator />
       <SnackbarHost />

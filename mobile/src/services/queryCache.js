@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, partialMatchKey } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -10,6 +10,7 @@ import { queryKeys } from "@/hooks/queries/queryKeys";
 const MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
 // Android reads at most 2 MB for one value. The JSON is nearly all one-byte characters.
 const MAX_CHARACTERS = 1_000_000;
+const MAX_STORE_LISTS = 15;
 const SAVE_DELAY_MS = 500;
 const FORMAT_VERSION = "1";
 
@@ -32,7 +33,7 @@ function shouldPersistQuery({ state, meta }) {
 }
 
 /** Serialises the queries that fit in `MAX_CHARACTERS`: the account's first, then the most recent. */
-export function serializeCache(persistedClient) {
+function serializeCache(persistedClient) {
   const isAccountQuery = ({ queryKey }) => queryKey[0] === queryKeys.account[0];
   const candidates = persistedClient.clientState.queries
     .map((query) => ({
@@ -45,11 +46,16 @@ export function serializeCache(persistedClient) {
         second.state.dataUpdatedAt - first.state.dataUpdatedAt,
     );
 
+  // Each position has a list of its own, and a journey's worth would push the products out.
+  const olderStoreLists = candidates
+    .filter(({ queryKey }) => partialMatchKey(queryKey, queryKeys.nearbyStoreLists))
+    .slice(MAX_STORE_LISTS);
+
   const queries = [];
   let characterCount = 0;
   for (const query of candidates) {
     const { length } = JSON.stringify(query);
-    if (characterCount + length > MAX_CHARACTERS) continue;
+    if (olderStoreLists.includes(query) || characterCount + length > MAX_CHARACTERS) continue;
     characterCount += length;
     queries.push(query);
   }

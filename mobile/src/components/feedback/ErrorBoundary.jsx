@@ -21,9 +21,9 @@ export function CrashScreen({ onRestart }) {
   );
 }
 
-/** Shows `CrashScreen` after a render error. Restarting mounts the navigation anew, on Scan. */
+/** Shows `CrashScreen` after a render error. Restarting mounts `children(true)` anew. */
 export class ErrorBoundary extends Component {
-  state = { hasError: false };
+  state = { hasError: false, hasRestarted: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
@@ -31,9 +31,9 @@ export class ErrorBoundary extends Component {
 
   render() {
     return this.state.hasError ? (
-      <CrashScreen onRestart={() => this.setState({ hasError: false })} />
+      <CrashScreen onRestart={() => this.setState({ hasError: false, hasRestarted: true })} />
     ) : (
-      this.props.children
+      this.props.children(this.state.hasRestarted)
     );
   }
 }

@@ -1,15 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import { Hairline } from "@/components/common/Card";
 import { IconCircle } from "@/components/common/Icon";
 import { Chevron, Row } from "@/components/common/Row";
 import { ChainAvatar } from "@/components/store/ChainAvatar";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useDistanceFormatter } from "@/hooks/state/useLocation";
+import { useShowOnMap } from "@/hooks/useShowOnMap";
 
 /** Says where the product is cheaper than `price` in the nearby area. */
 export function NearbyTip({ productId, price, nearby, area, onSetArea }) {
   const { t, formatPrice, formatRelativeDay } = useLocale();
-  const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
   const formatStoreDistance = useDistanceFormatter();
 
   function buildRowProps() {
@@ -46,8 +46,7 @@ export function NearbyTip({ productId, price, nearby, area, onSetArea }) {
         distance: formatStoreDistance(store),
         day: formatRelativeDay(cheapest.observedOn),
       }),
-      onPress: () =>
-        navigation.popTo("Tabs", { screen: "Map", params: { productId, focusStore: store } }),
+      onPress: () => showOnMap({ productId, focusStore: store }),
     };
   }
 

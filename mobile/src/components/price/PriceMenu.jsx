@@ -1,12 +1,22 @@
+import { isCurrentPrice } from "@cartellino/domain/priceAge";
 import { ActionSheet } from "@/components/overlay/ActionSheet";
 import { useLocale } from "@/contexts/LocaleContext";
 import { usePriceActions } from "@/hooks/usePriceActions";
+import { useShowOnMap } from "@/hooks/useShowOnMap";
 import { getStreet } from "@/utils/stores";
 
-/** The actions on a row of Recent prices: its author withdraws it, and others flag it. */
-export function PriceMenu({ price, onFlag, onClose }) {
+/** The actions on a price: its author withdraws it, and others flag it. */
+export function PriceMenu({ price, isOnMap, onFlag, onClose }) {
   const { t, formatPrice } = useLocale();
   const { withdrawOwnPrice } = usePriceActions();
+  const showOnMap = useShowOnMap();
+  // A price that is no longer current has no pin, so the map shows its store among all stores.
+  const productId = isCurrentPrice(price) ? price.productId : undefined;
+  const mapAction = {
+    icon: "map-marker-outline",
+    label: t("product.showOnMap"),
+    onPress: () => showOnMap({ productId, focusStore: price.store }),
+  };
   const priceAction = price.localId
     ? {
         icon: "delete-outline",
@@ -20,6 +30,7 @@ export function PriceMenu({ price, onFlag, onClose }) {
       title={t("prices.atStore", { price: formatPrice(price.priceCents), store: price.store.name })}
       subtitle={getStreet(price.store) || undefined}
       actions={[
+        !isOnMap && mapAction,
         priceAction,
         {
           icon: "store-alert-outline",

@@ -63,7 +63,9 @@ export function ProductForm({
   }
 
   function saveValues(values) {
-    const input = { ...buildProductInput(values), id };
+    // A public product is shared, so the server's clock orders its edits and not each user's own.
+    const updatedAt = source.visibility === "public" ? undefined : new Date().toISOString();
+    const input = { ...buildProductInput(values), id, updatedAt };
     save.mutate(
       { input, photo: values.photo, isNew: !source.id },
       { onSuccess: finishForm, onError: handleSaveError },

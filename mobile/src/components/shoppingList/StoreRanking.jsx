@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Card, RowGroup } from "@/components/common/Card";
@@ -14,6 +13,7 @@ import { StoreRow } from "@/components/store/StoreRow";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useDistanceFormatter } from "@/hooks/state/useLocation";
 import { useSheet } from "@/hooks/useSheet";
+import { useShowOnMap } from "@/hooks/useShowOnMap";
 import { joinDetails } from "@/utils/formatting";
 
 const FIRST_ROW_COUNT = 2;
@@ -43,11 +43,9 @@ function RankedStoreRow({ total, topCents, onPress }) {
 /** Where the list costs least, or what is needed to tell. */
 export function StoreRanking({ items, query, area, comparison }) {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
   const { sheet, openSheet } = useSheet();
   const [rowCount, setRowCount] = useState(FIRST_ROW_COUNT);
-  const showOnMap = ({ store }) =>
-    navigation.popTo("Tabs", { screen: "Map", params: { focusStore: store } });
 
   if (area && !comparison)
     return (
@@ -79,7 +77,7 @@ export function StoreRanking({ items, query, area, comparison }) {
         total={top}
         bestSplit={bestSplit}
         radiusKm={area.radiusKm}
-        onPress={() => showOnMap(top)}
+        onPress={() => showOnMap({ focusStore: top.store })}
         onOpenSplit={() => openSheet(SplitSheet, { bestSplit, items })}
       />
       {others.length > 0 && (
@@ -89,7 +87,7 @@ export function StoreRanking({ items, query, area, comparison }) {
               key={total.store.id}
               total={total}
               topCents={top.totalCents}
-              onPress={() => showOnMap(total)}
+              onPress={() => showOnMap({ focusStore: total.store })}
             />
           ))}
           {others.length > rowCount && (

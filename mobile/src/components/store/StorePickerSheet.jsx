@@ -62,7 +62,7 @@ function StoreChoices({ text, onSelect }) {
 }
 
 /** Lets the user pick or add the store that they are in. The choice becomes the remembered store. */
-export function StorePickerSheet({ onClose }) {
+export function StorePickerSheet({ onSelect, onClose }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
@@ -72,6 +72,7 @@ export function StorePickerSheet({ onClose }) {
 
   function selectStore(store) {
     rememberStore(store);
+    onSelect?.(store);
     onClose();
   }
 

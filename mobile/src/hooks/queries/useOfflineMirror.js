@@ -4,42 +4,65 @@ import { useServices } from "@/contexts/ServicesContext";
 import { queryKeys } from "@/hooks/queries/queryKeys";
 import { useCategories } from "@/hooks/queries/useCategories";
 import { useFavourites, usePersonalProducts } from "@/hooks/queries/useMyProducts";
+import { findCachedNearbySummary } from "@/hooks/queries/usePrices";
 import { useShoppingList } from "@/hooks/queries/useShoppingList";
+import { useKnownStores } from "@/hooks/queries/useStores";
+import { useNearbyArea } from "@/hooks/state/useLocation";
 import { useIsSignedIn } from "@/hooks/state/useSession";
+import { removeDuplicates } from "@/utils/collections";
 
-const MAX_MIRRORED_SUMMARIES = 200;
+const MAX_MIRRORED_PRODUCTS = 150;
 const SUMMARY_STALE_TIME_MS = 24 * 60 * 60 * 1000;
 
-async function prefetchSummaries({ httpClient, queryClient }, products, isCancelled) {
-  for (const { id: productId } of products.slice(0, MAX_MIRRORED_SUMMARIES)) {
-    if (isCancelled()) return;
-    await queryClient.prefetchQuery({
-      queryKey: queryKeys.priceSummary(productId),
-      queryFn: ({ signal }) => fetchPriceSummary(httpClient, { productId }, signal),
+async function prefetchSummaries(
+  { httpClient, queryClient },
+  { products, nearbyArea, isCancelled },
+) {
+  function prefetchSummary(productId, area) {
+    return queryClient.prefetchQuery({
+      queryKey: queryKeys.priceSummary(productId, area),
+      queryFn: ({ signal }) => fetchPriceSummary(httpClient, { productId, area }, signal),
       staleTime: SUMMARY_STALE_TIME_MS,
     });
   }
+
+  function needsNearbySummary(productId) {
+    const updatedAt =
+      findCachedNearbySummary(queryClient, productId, nearbyArea)?.dataUpdatedAt ?? 0;
+    return Date.now() - updatedAt > SUMMARY_STALE_TIME_MS;
+  }
+
+  for (const { id } of removeDuplicates(products).slice(0, MAX_MIRRORED_PRODUCTS)) {
+    if (isCancelled()) return;
+    await Promise.all([
+      prefetchSummary(id),
+      nearbyArea && needsNearbySummary(id) && prefetchSummary(id, nearbyArea),
+    ]);
+  }
 }
 
-/** Keeps on the phone what a scan needs offline: the account's products and their price summaries. */
+/** Keeps on the phone what a scan needs offline: the account's products, their prices and the nearby stores. */
 export function useOfflineMirror() {
   const services = useServices();
   const favourites = useFavourites().items;
   const personalProducts = usePersonalProducts().items;
   const listItems = useShoppingList().items;
+  const nearbyArea = useNearbyArea();
   useCategories();
+  useKnownStores();
 
   useEffect(() => {
     let isCancelled = false;
-    prefetchSummaries(
-      services,
-      [...personalProducts, ...favourites, ...listItems.map(({ product }) => product)],
-      () => isCancelled,
-    );
+    const products = [
+      ...personalProducts,
+      ...favourites,
+      ...listItems.map(({ product }) => product),
+    ];
+    prefetchSummaries(services, { products, nearbyArea, isCancelled: () => isCancelled });
     return () => {
       isCancelled = true;
     };
-  }, [services, favourites, personalProducts, listItems]);
+  }, [services, favourites, personalProducts, listItems, nearbyArea]);
 
   const isSignedIn = useIsSignedIn();
   useEffect(() => services.live.subscribe("stores"), [services]);

@@ -1,3 +1,4 @@
+import { computeDistanceMeters } from "@cartellino/domain/geo";
 import { useMutation } from "@tanstack/react-query";
 import {
   fetchAlternatives,
@@ -21,6 +22,21 @@ export function useRecentPrices(productId) {
   );
 }
 
+/** Returns the state of the latest cached summary whose own area has its center inside `area`. */
+export function findCachedNearbySummary(queryClient, productId, area) {
+  const isCenteredInArea = (cachedArea) =>
+    cachedArea?.radiusKm === area.radiusKm &&
+    computeDistanceMeters(cachedArea.center, area.center) <= area.radiusKm * 1000;
+  return queryClient
+    .getQueryCache()
+    .findAll({
+      queryKey: queryKeys.priceSummaries(productId),
+      predicate: ({ queryKey, state }) => state.data && isCenteredInArea(queryKey.at(-1)),
+    })
+    .map(({ state }) => state)
+    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)[0];
+}
+
 function usePriceSummary(productId, area, options) {
   return useApiQuery(
     queryKeys.priceSummary(productId, area),
@@ -35,9 +51,15 @@ function usePriceSummary(productId, area, options) {
  */
 export function usePriceSummaries(productId) {
   const area = useNearbyArea();
+  const { queryClient } = useServices();
   const [prefersNearMe] = usePreference("isNearMe");
   const nationalQuery = usePriceSummary(productId, undefined, { enabled: Boolean(productId) });
-  const nearbyQuery = usePriceSummary(productId, area, { enabled: Boolean(productId && area) });
+  const nearbyQuery = usePriceSummary(productId, area, {
+    enabled: Boolean(productId && area),
+    // With no signal in the store, the summary that was loaded at home says where it is cheaper.
+    placeholderData: () =>
+      productId && area && findCachedNearbySummary(queryClient, productId, area)?.data,
+  });
   const nearby = area && nearbyQuery.data;
   const isNearMe = prefersNearMe && Boolean(nearby);
   return {

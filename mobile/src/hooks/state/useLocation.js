@@ -1,5 +1,5 @@
 import { computeDistanceMeters } from "@cartellino/domain/geo";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { Linking } from "react-native";
 import { useStore } from "zustand";
 import { useLocale } from "@/contexts/LocaleContext";
@@ -32,7 +32,7 @@ export function useNearbyArea() {
   const [chosenPosition] = usePreference("chosenPosition");
   const [radiusKm] = usePreference("radiusKm");
   const center = queryPosition ?? chosenPosition;
-  return center ? { center, radiusKm } : undefined;
+  return useMemo(() => (center ? { center, radiusKm } : undefined), [center, radiusKm]);
 }
 
 /** Returns a function that formats a store's distance, or gives undefined without a position. */

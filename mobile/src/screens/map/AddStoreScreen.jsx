@@ -16,6 +16,7 @@ import { useFeedback } from "@/hooks/state/useFeedback";
 import { useRememberStore } from "@/hooks/state/useHistory";
 import { useLocation } from "@/hooks/state/useLocation";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useShowOnMap } from "@/hooks/useShowOnMap";
 import { buildLengthRules } from "@/utils/formRules";
 import { joinDetails } from "@/utils/formatting";
 import { getStreet } from "@/utils/stores";
@@ -24,6 +25,7 @@ import { getStreet } from "@/utils/stores";
 export function AddStoreScreen({ route, navigation }) {
   const { t, describeError, formatDistance } = useLocale();
   const { requestConfirmation } = useFeedback();
+  const showOnMap = useShowOnMap();
   const rememberStore = useRememberStore();
   const { shouldSelect, mapCenter } = route.params;
   const [id] = useState(() => randomUUID());
@@ -37,8 +39,7 @@ export function AddStoreScreen({ route, navigation }) {
 
   function finishForm(store) {
     markSaved();
-    if (!shouldSelect)
-      return navigation.popTo("Tabs", { screen: "Map", params: { focusStore: store } });
+    if (!shouldSelect) return showOnMap({ focusStore: store });
     rememberStore(store);
     navigation.goBack();
   }

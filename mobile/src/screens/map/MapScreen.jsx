@@ -10,8 +10,7 @@ import { LocateButton, MapButton, MapOverlay } from "@/components/map/MapControl
 import { MapHeader } from "@/components/map/MapHeader";
 import { StoreCard } from "@/components/map/StoreCard";
 import { buildCanvasMarker, getMarkerStore } from "@/components/map/canvasMarkers";
-import { FlagSheet } from "@/components/moderation/FlagSheet";
-import { PriceMenu } from "@/components/price/PriceMenu";
+import { useFlagging } from "@/components/moderation/useFlagging";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { usePriceSummaries } from "@/hooks/queries/usePrices";
@@ -33,6 +32,7 @@ function StoreMap({ productId, focusStore }) {
   const insets = useSafeAreaInsets();
   const requireSignIn = useRequireSignIn();
   const { sheet, openSheet } = useSheet();
+  const { flagTarget, openPriceMenu } = useFlagging(openSheet);
   const { MapCanvas } = useServices().adapters.map;
   const { position } = useLocation({ shouldRequest: true });
   const summaries = usePriceSummaries(productId);
@@ -57,12 +57,6 @@ function StoreMap({ productId, focusStore }) {
   function showStore(store) {
     setSelectedStore(store);
     moveMap(buildRegion(store));
-  }
-
-  function flagTarget(targetType, target) {
-    const onCorrectPrice = ({ store }) =>
-      navigation.navigate("ProductDetail", { productId, priceEntry: "manual", store });
-    requireSignIn("flag", () => openSheet(FlagSheet, { targetType, target, onCorrectPrice }));
   }
 
   return (
@@ -102,9 +96,7 @@ function StoreMap({ productId, focusStore }) {
             price={price}
             level={price && getPriceLevel(price, summary)}
             onFlag={() =>
-              price
-                ? openSheet(PriceMenu, { price, onFlag: flagTarget })
-                : flagTarget("store", selectedStore)
+              price ? openPriceMenu(price, { isOnMap: true }) : flagTarget("store", selectedStore)
             }
           />
         )}
@@ -126,15 +118,9 @@ function StoreMap({ productId, focusStore }) {
 }
 
 export function MapScreen({ route }) {
-  const { productId, focusStore } = route.params ?? {};
-  // Another product starts from a new map, so that no pin of the previous one shows.
-  return (
-    <StoreMap
-      key={`${productId} ${focusStore?.id}`}
-      productId={productId}
-      focusStore={focusStore}
-    />
-  );
+  const { productId, focusStore, visitId } = route.params ?? {};
+  // Each visit starts from a new map, so that no pin of the previous product shows.
+  return <StoreMap key={`${productId} ${visitId}`} productId={productId} focusStore={focusStore} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { CURRENT_PRICE_DAYS, isCurrentPrice } from "@cartellino/domain/priceAge";
+import { CURRENT_PRICE_DAYS } from "@cartellino/domain/priceAge";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -12,6 +12,7 @@ import { SegmentedControl } from "@/components/input/SegmentedControl";
 import { CardList } from "@/components/layout/CardList";
 import { SectionTitle, StackHeader } from "@/components/layout/Headers";
 import { Screen } from "@/components/layout/Screen";
+import { useFlagging } from "@/components/moderation/useFlagging";
 import { ProductGate } from "@/components/product/ProductGate";
 import { ProductRow } from "@/components/product/ProductRow";
 import { StatisticsCard } from "@/components/report/StatisticsCard";
@@ -19,6 +20,7 @@ import { StorePriceRow } from "@/components/report/StorePriceRow";
 import { useLocale } from "@/contexts/LocaleContext";
 import { usePriceReport, usePriceSummaries, useStorePrices } from "@/hooks/queries/usePrices";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";
+import { useSheet } from "@/hooks/useSheet";
 
 const WINDOW_DAYS = [30, 90, 365];
 
@@ -39,6 +41,8 @@ function PriceReport({ product }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
+  const { sheet, openSheet } = useSheet();
+  const { openPriceMenu } = useFlagging(openSheet);
   const [days, setDays] = useState(CURRENT_PRICE_DAYS);
   const [sort, setSort] = useState("price");
   const productId = product.id;
@@ -50,13 +54,6 @@ function PriceReport({ product }) {
     sort === "distance" && position ? { days, sort, position } : { days },
   );
   const report = reportQuery.data;
-
-  function showOnMap(price) {
-    navigation.popTo("Tabs", {
-      screen: "Map",
-      params: { productId: isCurrentPrice(price) ? productId : undefined, focusStore: price.store },
-    });
-  }
 
   function renderEmptyList() {
     if (!report)
@@ -113,13 +110,14 @@ function PriceReport({ product }) {
             product={product}
             price={price}
             summary={summaries.query.data}
-            onPress={() => showOnMap(price)}
+            onPress={() => openPriceMenu(price)}
           />
         )}
         pagedQuery={storePrices.query}
         empty={renderEmptyList()}
         footer={storePrices.items.length > 0 && <DataCredit source="stores" />}
       />
+      {sheet}
     </Screen>
   );
 }

@@ -5,9 +5,8 @@ import { DataCredit } from "@/components/common/DataCredit";
 import { OfflineBanner } from "@/components/feedback/OfflineBanner";
 import { StackHeader } from "@/components/layout/Headers";
 import { Screen, ScreenScroll } from "@/components/layout/Screen";
-import { FlagSheet } from "@/components/moderation/FlagSheet";
+import { useFlagging } from "@/components/moderation/useFlagging";
 import { ActionSheet } from "@/components/overlay/ActionSheet";
-import { PriceMenu } from "@/components/price/PriceMenu";
 import { RecentPrices } from "@/components/price/RecentPrices";
 import { ScopeSheet } from "@/components/price/ScopeSheet";
 import { VerdictCard } from "@/components/price/VerdictCard";
@@ -21,6 +20,7 @@ import { useLocale } from "@/contexts/LocaleContext";
 import { useRecordProductView } from "@/hooks/state/useHistory";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";
 import { useSheet } from "@/hooks/useSheet";
+import { useShowOnMap } from "@/hooks/useShowOnMap";
 
 /** The price sheet is open, at `store` if one is given, while `priceEntry` is "scan" or "manual". */
 function ProductDetail({ product, priceEntry, store }) {
@@ -28,20 +28,12 @@ function ProductDetail({ product, priceEntry, store }) {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const { sheet, openSheet } = useSheet();
+  const { flagTarget, openPriceMenu } = useFlagging(openSheet);
+  const showOnMap = useShowOnMap();
   const productId = product.id;
   useRecordProductView(productId);
 
   const openPriceSheet = () => navigation.setParams({ priceEntry: "manual" });
-
-  function correctPrice({ store }) {
-    navigation.setParams({ priceEntry: "manual", store });
-  }
-
-  function flagTarget(targetType, target) {
-    requireSignIn("flag", () =>
-      openSheet(FlagSheet, { targetType, target, onCorrectPrice: correctPrice }),
-    );
-  }
 
   const menuActions = [
     {
@@ -92,13 +84,10 @@ function ProductDetail({ product, priceEntry, store }) {
             variant="tonal"
             icon="map-marker-outline"
             label={t("product.showOnMap")}
-            onPress={() => navigation.popTo("Tabs", { screen: "Map", params: { productId } })}
+            onPress={() => showOnMap({ productId })}
           />
         </ButtonRow>
-        <RecentPrices
-          product={product}
-          onOpenMenu={(price) => openSheet(PriceMenu, { price, onFlag: flagTarget })}
-        />
+        <RecentPrices product={product} onOpenMenu={openPriceMenu} />
         <Alternatives productId={productId} />
         <View>
           {product.isImported && <DataCredit source="products" />}

@@ -4,7 +4,7 @@ import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { SkeletonCard } from "@/components/feedback/Skeleton";
 import { StackHeader } from "@/components/layout/Headers";
 import { Screen, ScreenScroll } from "@/components/layout/Screen";
-import { FlagSheet } from "@/components/moderation/FlagSheet";
+import { useFlagging } from "@/components/moderation/useFlagging";
 import { ProductGate } from "@/components/product/ProductGate";
 import { ProductForm } from "@/components/productForm/ProductForm";
 import { useLocale } from "@/contexts/LocaleContext";
@@ -40,6 +40,7 @@ function EditProductForm({ product, restoredValues }) {
   const navigation = useNavigation();
   const openProduct = useOpenProduct();
   const { sheet, openSheet } = useSheet();
+  const { flagTarget } = useFlagging(openSheet);
   const rightsQuery = useEditRights(product.id);
   const editableFields = rightsQuery.data?.editableFields;
   const title = t("productForm.editTitle");
@@ -47,7 +48,7 @@ function EditProductForm({ product, restoredValues }) {
   if (!editableFields?.length) {
     const flagAction = {
       label: t("flag.title.product"),
-      onPress: () => openSheet(FlagSheet, { targetType: "product", target: product }),
+      onPress: () => flagTarget("product", product),
     };
     return (
       <Screen header={<StackHeader title={title} />}>
