@@ -7,6 +7,8 @@ import {
   createPriceFixtures,
   createProduct,
   createStore,
+  hideTarget,
+  listIds,
   moveNorth,
 } from "./support/fixtures.js";
 import { database, guest, signIn } from "./support/testServer.js";

@@ -123,6 +123,8 @@ for (const [description, content, fileName] of [
     "a file with a byte order mark and CRLF",
     `\ufeff${buildExport({}).replaceAll("\n", "\r\n")}\r\n`,
   ],
+  ["a file with CR line ends", buildExport({}).replaceAll("\n", "\r")],
+  ["a code that a spreadsheet saved as a number", buildExport({ code: "36000291452.0" })],
   ["a file without a country column", `code\tproduct_name\n${generateBarcode()}\tRiso 1 kg\n`],
 ]) {
   test(`${description} is imported`, async () => {

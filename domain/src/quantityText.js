@@ -9,7 +9,7 @@ const MEASURES = [
   { spelling: "l|ltr?|litr[oi]|litres?|liters?", unit: "l", factor: 1 },
 ];
 const PIECE_WORDS =
-  "pcs?|pz|pezz[oi]|pieces?|uova|eggs|oeufs|capsule|cialde|filtri|bustine|rotoli|compresse";
+  "pcs?|pz|pezz[oi]|pieces?|uova|eggs|oeufs|capsules?|cialde|filtri|bustine|rotoli|compresse";
 // A larger amount in a label is a typing error, such as "500 L" for 500 ml.
 const MAX_LABEL_AMOUNTS = { g: 50_000, kg: 50, ml: 50_000, l: 50, pcs: 2000 };
 
@@ -29,6 +29,8 @@ const UNIT_FIRST_SIZE = new RegExp(
 const PIECE_COUNT = new RegExp(
   String.raw`${START}(?:(?<leadingCount>\d+)${TIMES})?(?<amount>\d+)\s*(?:${PIECE_WORDS})\b(?!\s*(?:per|al|/)\s*(?:kg|chilo))`,
 );
+// "500+100 g" may or may not include its second part.
+const SUM_OF_AMOUNTS = /\d\s*[a-z]{0,2}\s*\+\s*\d/;
 const THOUSANDS = /^[1-9]\d{0,2}[., ]\d{3}$/;
 
 function roundQuantity(amount) {
@@ -54,7 +56,7 @@ function findMeasure(spellingText) {
 export function parseQuantityText(text) {
   const label = text.toLowerCase().replace(/\s+/g, " ");
   const match = MEASURED_SIZE.exec(label) ?? UNIT_FIRST_SIZE.exec(label) ?? PIECE_COUNT.exec(label);
-  if (!match) return undefined;
+  if (!match || SUM_OF_AMOUNTS.test(label.split("(")[0])) return undefined;
 
   const { amount, measure, leadingCount, trailingCount } = match.groups;
   const { unit, factor } = findMeasure(measure);

@@ -63,6 +63,7 @@ for (const text of [
   "0.0g",
   "500 L",
   "4 gusti",
+  "500+100 gr",
   "1/2 kg",
   "Farina 00 L'originale",
 ]) {

@@ -20,7 +20,7 @@ const READ_COLUMNS = [
 // The export has no quoting: a double quote is literal text.
 const PARSER_OPTIONS = {
   delimiter: "\t",
-  record_delimiter: ["\r\n", "\n"],
+  record_delimiter: ["\r\n", "\n", "\r"],
   quote: false,
   bom: true,
   relax_column_count: true,
@@ -60,7 +60,7 @@ async function* convertRecords(records, { filePath, report }) {
     if (entry) yield entry;
     else report.addOutcome(`skipped: ${skipReason}`);
   }
-  if (!header) throw new UsageError(`${filePath} is empty.`);
+  if (lastRecord === header) throw new UsageError(`${filePath} is empty: it has no product rows.`);
   if (lastRecord.length < header.length) {
     throw new UsageError(
       `${filePath} is truncated: its last line has ${lastRecord.length} of ${header.length} columns.`,

@@ -1,13 +1,13 @@
 import { isScaleLabel, parseBarcode } from "@cartellino/domain/barcode";
-import { NUMBER_LIMITS, TEXT_LIMITS } from "@cartellino/domain/limits";
-import { parseQuantityText } from "@cartellino/domain/quantityText";
+import { TEXT_LIMITS } from "@cartellino/domain/limits";
+import { parseNetQuantity, parseQuantityText } from "@cartellino/domain/quantityText";
 import { mapCategoryTags } from "./categoryTags.js";
 import { convertSourceText } from "./sourceText.js";
 
-// An amount in a name that is not the pack size: "20 g di proteine", "pack 500+100 gr".
+// An amount in a name that is not the pack size: "20 g di proteine".
 const NUTRIENT = "(?:protein|zuccher|sugar|fibr|grass|carb)";
-const OTHER_AMOUNT = new RegExp(
-  String.raw`\d\s*gr?\.?\s*(?:di |de |of )?${NUTRIENT}|${NUTRIENT}\w*\s+\d\d\s*gr?\b|\d\s*\+\s*\d`,
+const NUTRIENT_AMOUNT = new RegExp(
+  String.raw`\d\s*gr?\.?\s*(?:di |de |of )?${NUTRIENT}|${NUTRIENT}\w*\s+\d\d\s*gr?\b`,
   "i",
 );
 
@@ -28,14 +28,13 @@ function restoreLeadingZeros(code) {
 function findSize(row, name) {
   return (
     parseQuantityText(row.quantity ?? "") ??
-    (OTHER_AMOUNT.test(name) ? undefined : parseQuantityText(name))
+    (NUTRIENT_AMOUNT.test(name) ? undefined : parseQuantityText(name))
   );
 }
 
+/** The export's unitless amounts are grams or millilitres, which are written alike. */
 function parseUnitlessQuantity(text = "") {
-  const amount = Number(text.replace(",", "."));
-  const { minimum, maximum } = NUMBER_LIMITS.netQuantity;
-  return amount >= minimum && amount <= maximum ? amount : null;
+  return parseNetQuantity(text, { unit: "g" }).netQuantity;
 }
 
 /**
@@ -46,7 +45,7 @@ export function convertProductRow(row) {
   if (row.countries_tags !== undefined && !parseTags(row.countries_tags).has("en:italy")) {
     return { skipReason: "not sold in Italy" };
   }
-  const { barcode } = parseBarcode(restoreLeadingZeros(row.code.trim()));
+  const { barcode } = parseBarcode(restoreLeadingZeros(row.code.trim().replace(/\.0$/, "")));
   if (!barcode) return { skipReason: "invalid barcode" };
   if (isScaleLabel(barcode)) return { skipReason: "scale label" };
   const name = convertSourceText(row.product_name, TEXT_LIMITS.productName);

@@ -38,7 +38,8 @@ function buildAddressText(tags) {
 
 /** @returns {{ store?: object, skipReason?: string }} */
 function convertElement({ type, id, tags, center, ...node }) {
-  const { lat, lon: lng } = center ?? node;
+  const position = center ?? node;
+  const [lat, lng] = [position.lat, position.lon].map(parseFloat);
   if (!tags || !id) return { skipReason: "no id or tags" };
   if (!Number.isFinite(lat) || !Number.isFinite(lng)) {
     return { skipReason: 'no coordinates (download with "out center")' };

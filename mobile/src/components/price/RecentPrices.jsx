@@ -2,13 +2,13 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { RowGroup } from "@/components/common/Card";
-import { IconButton } from "@/components/common/IconButton";
 import { StatusLine } from "@/components/common/StatusLine";
 import { Notice } from "@/components/feedback/Notice";
 import { SkeletonRows } from "@/components/feedback/Skeleton";
 import { SectionTitle } from "@/components/layout/Headers";
 import { ArrivalHighlight } from "@/components/price/ArrivalHighlight";
 import { PriceFigure } from "@/components/price/PriceFigure";
+import { PriceMenuButton } from "@/components/price/PriceMenuButton";
 import { QueuedEntryRow } from "@/components/price/QueuedEntryRow";
 import { ChainAvatar } from "@/components/store/ChainAvatar";
 import { StoreRow } from "@/components/store/StoreRow";
@@ -22,7 +22,7 @@ const FIRST_ROW_COUNT = 5;
 const ROW_COUNT_STEP = 10;
 
 function PriceRow({ price, isNew, onOpenMenu }) {
-  const { t, formatPrice, formatRelativeDay } = useLocale();
+  const { t, formatRelativeDay } = useLocale();
   const day = formatRelativeDay(price.observedOn);
   const subtitle = price.localId ? (
     <StatusLine
@@ -33,10 +33,6 @@ function PriceRow({ price, isNew, onOpenMenu }) {
   ) : (
     joinDetails(capitalizeText(day), price.reporterNickname ?? t("prices.anonymous"))
   );
-  const menuLabel = t("prices.menu", {
-    price: formatPrice(price.priceCents),
-    name: price.store.name,
-  });
   return (
     <View>
       {isNew && <ArrivalHighlight />}
@@ -45,15 +41,7 @@ function PriceRow({ price, isNew, onOpenMenu }) {
         isPromo={price.isPromo}
         subtitle={subtitle}
         trailing={<PriceFigure priceCents={price.priceCents} />}
-        action={
-          <IconButton
-            icon="dots-vertical"
-            size={20}
-            color="onSurfaceVariant"
-            label={menuLabel}
-            onPress={onOpenMenu}
-          />
-        }
+        action={<PriceMenuButton price={price} name={price.store.name} onPress={onOpenMenu} />}
       />
     </View>
   );

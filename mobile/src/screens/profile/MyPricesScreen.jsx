@@ -1,6 +1,5 @@
 import { Badge } from "@/components/common/Badge";
 import { IconCircle } from "@/components/common/Icon";
-import { IconButton } from "@/components/common/IconButton";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { GuestState } from "@/components/feedback/GuestState";
 import { OfflineBanner } from "@/components/feedback/OfflineBanner";
@@ -10,6 +9,7 @@ import { StackHeader } from "@/components/layout/Headers";
 import { Screen } from "@/components/layout/Screen";
 import { ActionSheet } from "@/components/overlay/ActionSheet";
 import { PriceFigure } from "@/components/price/PriceFigure";
+import { PriceMenuButton } from "@/components/price/PriceMenuButton";
 import { QueuedEntryRow } from "@/components/price/QueuedEntryRow";
 import { PriceSheet } from "@/components/priceSheet/PriceSheet";
 import { ProductRow } from "@/components/product/ProductRow";
@@ -41,10 +41,9 @@ function EntryRow({ entry }) {
 }
 
 function OwnPriceRow({ report, onOpenMenu }) {
-  const { t, formatPrice, formatRelativeDay } = useLocale();
+  const { t, formatRelativeDay } = useLocale();
   const openProduct = useOpenProduct();
   const { product, price, status } = report;
-  const menuLabel = t("prices.menu", { price: formatPrice(price.priceCents), name: product.name });
   return (
     <ProductRow
       product={product}
@@ -62,15 +61,7 @@ function OwnPriceRow({ report, onOpenMenu }) {
           captionColor="primary"
         />
       }
-      action={
-        <IconButton
-          icon="dots-vertical"
-          size={20}
-          color="onSurfaceVariant"
-          label={menuLabel}
-          onPress={onOpenMenu}
-        />
-      }
+      action={<PriceMenuButton price={price} name={product.name} onPress={onOpenMenu} />}
       onPress={() => openProduct(product)}
     />
   );
