@@ -68,6 +68,18 @@ test("a search with matches is not corrected", async () => {
   assert.equal((await search({ q: "mozz" })).correctedQuery, null);
 });
 
+test("a typo that one product has too also finds the common spelling", async () => {
+  for (const name of ["Gorgonzolla", ...Array(40).fill("Gorgonzola")])
+    await createProduct(user, { name });
+
+  const { items } = await search({ q: "gorgonzolla", limit: 3 });
+
+  assert.deepEqual(
+    items.map(({ name }) => name),
+    ["Gorgonzolla", "Gorgonzola", "Gorgonzola"],
+  );
+});
+
 test("a whole word ranks before a prefix", async () => {
   await createProduct(user, { name: "Latteria", brand: null });
   await createProduct(user, { name: "Latte fresco intero di montagna" });

@@ -1,4 +1,4 @@
-const MAX_UNGROUPED_POINTS = 40;
+const MAX_UNGROUPED_POINTS = 20;
 // The bounds touch at most one more cell than this in each direction, so there are at most 77 groups.
 const GRID = { rowCount: 10, columnCount: 6 };
 

@@ -3,7 +3,7 @@ import { defineScene } from "../support/scenes.js";
 
 defineScene("map-stores", {}, async (phone) => {
   await phone.openTab("Map");
-  return phone.findRole("button", "Penny");
+  return phone.findRole("button", "Lidl");
 });
 
 defineScene("map-product", { path: buildDemoPath() }, async (phone) => {

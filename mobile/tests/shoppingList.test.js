@@ -90,6 +90,6 @@ test("the list is shared as text", async () => {
   await tap("Share list");
 
   expect(share).toHaveBeenCalledWith({
-    message: "Shopping list\n• 2 × Spaghetti · Molino Alba · 500\u00a0g",
+    message: "Shopping list\n• 2 × Spaghetti, Molino Alba, 500\u00a0g",
   });
 });

@@ -1,4 +1,5 @@
 import { removeBarcodeSeparators } from "@cartellino/domain/barcode";
+import { normalizeText } from "@cartellino/domain/text";
 import Joi from "joi";
 import * as searchRepository from "../repositories/searchRepository.js";
 import {
@@ -13,8 +14,9 @@ import { listCorrections } from "./spellingService.js";
 const { PRODUCT_SOURCE, REFERENCE_SOURCE } = searchRepository;
 
 const FEW_RESULTS_COUNT = 10;
+const RARE_MATCH_COUNT = 4;
 const REFERENCE_COUNT = 10;
-// The catalog has typos of its own, so text that matches a reference can still be one.
+// The catalog has typos of its own, so text that has matches can still be one.
 const MATCHED_WORD_USE_RATIO = 20;
 
 const SEARCH_SORT_KEY = Joi.alternatives(
@@ -58,21 +60,31 @@ async function findFirstPage(database, search) {
   return { rows, references: referenceRows.map(({ item }) => item), correctedQuery: null };
 }
 
-/** References that match the text as typed stay, and only products can then justify a correction. */
+/** What matches the text as typed stays first, and only products can then justify a correction. */
 async function findCorrectedPage(database, search, typedPage) {
-  const hasPrefixMatches = typedPage.references.length > 0;
+  const hasPrefixMatches = typedPage.rows.length + typedPage.references.length > 0;
   const corrections = await listCorrections(database, search.text, {
     hasPrefixMatches,
     minUseRatio: hasPrefixMatches ? MATCHED_WORD_USE_RATIO : 0,
   });
-  for (const text of corrections) {
+  // A correction that is a prefix of the text would find the typed text's products a second time.
+  const repeatsRows = (text) =>
+    typedPage.rows.length > 0 && normalizeText(search.text).startsWith(text);
+
+  for (const text of corrections.filter((correction) => !repeatsRows(correction))) {
     const page = await findFirstPage(database, { ...search, text });
     const references = hasPrefixMatches ? typedPage.references : page.references;
     if (page.rows.length > 0 || (!hasPrefixMatches && references.length > 0)) {
-      return { rows: page.rows, references, correctedQuery: text };
+      return { rows: [...typedPage.rows, ...page.rows], references, correctedQuery: text };
     }
   }
   return typedPage;
+}
+
+/** One long word with hardly any match, such as "mozarella", can be a typo that the catalog has too. */
+function needsCorrection({ text, rowCount }, matchCount) {
+  if (matchCount === 0) return text !== "";
+  return /^\p{L}{7,}$/u.test(text) && matchCount < Math.min(RARE_MATCH_COUNT, rowCount - 1);
 }
 
 export async function searchProducts({ database }, { q, categoryId, cursor, limit }) {
@@ -88,8 +100,7 @@ export async function searchProducts({ database }, { q, categoryId, cursor, limi
   }
 
   const typedPage = await findFirstPage(database, search);
-  const needsCorrection = q && typedPage.rows.length === 0;
-  const { rows, ...suggestions } = needsCorrection
+  const { rows, ...suggestions } = needsCorrection(search, typedPage.rows.length)
     ? await findCorrectedPage(database, search, typedPage)
     : typedPage;
   return { ...buildPage(rows, limit), ...suggestions };

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Dimensions, Linking, TextInput } from "react-native";
+import { BackHandler, Dimensions, Linking, TextInput } from "react-native";
 import { buildConfiguration } from "../configuration";
 import { createTestSignIn } from "../testSignIn";
 import { BarcodeCamera } from "./BarcodeCamera";
@@ -9,26 +9,20 @@ import { photosStandIn } from "./photos";
 /** 40 m from the first store of the demo data, in Milan. */
 const POSITION = { lat: 45.4715, lng: 9.2062 };
 const TOKEN_KEY = "cartellino.session-token";
+// The last rule keeps the browser from scrolling a sheet to a field that is still sliding in.
+const PHONE_STYLE = `<style>
+  input { outline: none }
+  * { scrollbar-width: none }
+  [aria-modal] > div { overflow: clip !important }
+</style>`;
 
 /** Defines what the app and its libraries call and react-native-web lacks. */
 function completeReactNative({ fontScale = 1 }) {
   const getDimensions = Dimensions.get;
   Dimensions.get = (name) => ({ ...getDimensions(name), fontScale: Number(fontScale) });
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+  BackHandler.addEventListener = () => ({ remove() {} });
   Linking.openSettings = async () => window.alert("A phone opens its system settings here.");
-}
-
-/** Removes what a browser does and a phone does not. */
-function disableBrowserBehavior() {
-  // Focusing a field of a sheet that is still sliding in would scroll the sheet's container.
-  const focusElement = HTMLElement.prototype.focus;
-  HTMLElement.prototype.focus = function focusWithoutScroll() {
-    focusElement.call(this, { preventScroll: Boolean(this.closest("[aria-modal]")) });
-  };
-  document.head.insertAdjacentHTML(
-    "beforeend",
-    "<style>input { outline: none } * { scrollbar-width: none }</style>",
-  );
 }
 
 function createPermissionStandIn(permission) {
@@ -58,7 +52,7 @@ function watchPosition(onPosition) {
 export function createAdapters() {
   const options = Object.fromEntries(new URLSearchParams(window.location.search));
   completeReactNative(options);
-  disableBrowserBehavior();
+  document.head.insertAdjacentHTML("beforeend", PHONE_STYLE);
   const configuration = buildConfiguration(window.location.hostname);
   return {
     configuration: { ...configuration, apiUrl: options.api ?? configuration.apiUrl },

@@ -18,6 +18,7 @@ export const LIGHT_TOKENS = {
   priceMediumContainer: "#fff3cf",
   priceHigh: "#c02626",
   priceHighContainer: "#fde8e6",
+  backdrop: "rgba(0, 0, 0, 0.5)",
   inverseSurface: "#2b3136",
   inverseOnSurface: "#ffffff",
 };
@@ -42,6 +43,7 @@ export const DARK_TOKENS = {
   priceMediumContainer: "#372d10",
   priceHigh: "#ff8f86",
   priceHighContainer: "#3d1c1a",
+  backdrop: "rgba(0, 0, 0, 0.72)",
   inverseSurface: "#3a4045",
   inverseOnSurface: "#ffffff",
 };

@@ -29,7 +29,6 @@ function buildTheme(baseTheme, tokens) {
       inversePrimary: DARK_TOKENS.primary,
       shadow: "#000000",
       scrim: "#000000",
-      backdrop: "rgba(0, 0, 0, 0.5)",
       elevation: {
         level0: "transparent",
         level1: surface,

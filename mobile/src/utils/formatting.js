@@ -9,8 +9,9 @@ import { parseISO } from "date-fns/parseISO";
 const DATE_LOCALES = { en: enGB, it };
 const RELATIVE_DAY_COUNT = 7;
 
+/** The first space does not break, so that no line starts with the dot. */
 export function joinDetails(...parts) {
-  return parts.filter(Boolean).join(" · ");
+  return parts.filter(Boolean).join("\u00a0· ");
 }
 
 export function capitalizeText(text) {

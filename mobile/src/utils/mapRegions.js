@@ -7,7 +7,8 @@ export const ITALY_REGION = {
   longitudeDelta: 13,
 };
 export const STREET_SPAN = 0.004;
-export const DISTRICT_SPAN = 0.04;
+export const NEIGHBOURHOOD_SPAN = 0.018;
+const DISTRICT_SPAN = 0.04;
 
 const FIT_MARGIN = 1.5;
 const MIN_SPAN = 0.001;

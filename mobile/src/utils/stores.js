@@ -6,8 +6,13 @@ import { CHAIN_COLORS } from "@/constants/colors";
 const HASH_FACTOR = 589;
 const HASH_MODULUS = 2039;
 
+/** "Carrefour Market" has the colour of "Carrefour", and "Il Gigante" that of "Gigante". */
 export function getChainColor(chain) {
-  const hash = [...normalizeText(chain)].reduce(
+  const brandWord =
+    normalizeText(chain)
+      .split(" ")
+      .find((word) => word.length > 2) ?? chain;
+  const hash = [...brandWord].reduce(
     (sum, character) => (sum * HASH_FACTOR + character.codePointAt(0)) % HASH_MODULUS,
     0,
   );

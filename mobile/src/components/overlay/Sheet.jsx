@@ -82,17 +82,17 @@ function SheetPanel({ title, subtitle, footer, isTall, confirmClose, onClose, ch
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            {title && (
-              <AppText
-                role="heading"
-                variant="heading"
-                numberOfLines={subtitle ? 1 : 2}
-                style={styles.title}
-              >
+            <View style={styles.heading}>
+              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
                 {title}
-                {subtitle && <SecondaryText>{`  · ${subtitle}`}</SecondaryText>}
               </AppText>
-            )}
+              {subtitle && (
+                <SecondaryText
+                  numberOfLines={1}
+                  style={styles.subtitle}
+                >{`· ${subtitle}`}</SecondaryText>
+              )}
+            </View>
             {children}
             <View style={{ height: footer ? footerHeight : paddingBottom }} />
           </BottomSheetScrollView>
@@ -134,7 +134,15 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     opacity: 0.5,
   },
-  title: { paddingHorizontal: SPACING.side, paddingBottom: 10 },
+  heading: {
+    flexDirection: "row",
+    alignItems: "baseline",
+    gap: 6,
+    paddingHorizontal: SPACING.side,
+    paddingBottom: 10,
+  },
+  title: { flexShrink: 1 },
+  subtitle: { flex: 1 },
   body: { paddingHorizontal: SPACING.side },
   footer: { gap: 8, paddingHorizontal: SPACING.side, paddingTop: 10 },
 });

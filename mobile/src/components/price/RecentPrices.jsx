@@ -14,6 +14,7 @@ import { ChainAvatar } from "@/components/store/ChainAvatar";
 import { StoreRow } from "@/components/store/StoreRow";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useRecentPrices } from "@/hooks/queries/usePrices";
+import { useIsOnline } from "@/hooks/state/useIsOnline";
 import { useOutboxEntries, usePriceEntries } from "@/hooks/state/useOutbox";
 import { isPriceQueued } from "@/outbox/overlays";
 import { capitalizeText, joinDetails } from "@/utils/formatting";
@@ -60,6 +61,7 @@ export function RecentPrices({ product, onOpenMenu }) {
   const { query, items } = useRecentPrices(product.id);
   const entries = usePriceEntries(product).reverse();
   const withdrawals = useOutboxEntries("withdrawal");
+  const isOnline = useIsOnline();
   const [rowCount, setRowCount] = useState(FIRST_ROW_COUNT);
   const prices = items.filter((price) => !isPriceQueued(price, [...entries, ...withdrawals]));
   const newPriceCount = useNewPriceCount(prices, Boolean(query.data));
@@ -69,8 +71,9 @@ export function RecentPrices({ product, onOpenMenu }) {
     if (query.hasNextPage) query.fetchNextPage();
   }
 
+  const isLoading = query.isLoading && isOnline;
   const hasRows = entries.length + prices.length > 0;
-  if (!hasRows && !query.isLoading && !query.isLoadingError) return null;
+  if (!hasRows && !isLoading && !query.isLoadingError) return null;
   return (
     <>
       <SectionTitle title={t("prices.recent")} />
@@ -102,7 +105,7 @@ export function RecentPrices({ product, onOpenMenu }) {
           )}
         </RowGroup>
       )}
-      {query.isLoading && <SkeletonRows rowCount={3} />}
+      {isLoading && <SkeletonRows rowCount={3} />}
       {query.isLoadingError && (
         <Notice
           tone="error"

@@ -20,7 +20,13 @@ import { useLocation } from "@/hooks/state/useLocation";
 import { useMapRegion } from "@/hooks/useMapRegion";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";
 import { useSheet } from "@/hooks/useSheet";
-import { buildRegion, fitRegion, getRegionBounds, getRegionCenter } from "@/utils/mapRegions";
+import {
+  NEIGHBOURHOOD_SPAN,
+  buildRegion,
+  fitRegion,
+  getRegionBounds,
+  getRegionCenter,
+} from "@/utils/mapRegions";
 import { getPriceLevel } from "@/utils/verdicts";
 
 /** Leaves the map provider's logo, which must stay visible, clear of the cards. */
@@ -36,7 +42,12 @@ function StoreMap({ productId, focusStore }) {
   const { MapCanvas } = useServices().adapters.map;
   const { position } = useLocation({ shouldRequest: true });
   const summaries = usePriceSummaries(productId);
-  const { region, canvasProps, moveMap } = useMapRegion(focusStore ?? summaries.area?.center);
+  // A city has far more stores than prices of one product, so the map of all stores opens closer.
+  const spanDegrees = productId ? undefined : NEIGHBOURHOOD_SPAN;
+  const { region, canvasProps, moveMap } = useMapRegion(
+    focusStore ?? summaries.area?.center,
+    spanDegrees,
+  );
   const productQuery = useLiveProduct(productId);
   const markersQuery = useMapMarkers(productId, getRegionBounds(region));
   const [selectedStore, setSelectedStore] = useState(focusStore);
@@ -89,7 +100,9 @@ function StoreMap({ productId, focusStore }) {
             onPress={addStore}
           />
         )}
-        <LocateButton onLocate={(userPosition) => moveMap(buildRegion(userPosition))} />
+        <LocateButton
+          onLocate={(userPosition) => moveMap(buildRegion(userPosition, spanDegrees))}
+        />
         {selectedStore && (
           <StoreCard
             store={selectedStore}

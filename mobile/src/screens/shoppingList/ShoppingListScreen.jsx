@@ -19,12 +19,11 @@ import { useIsOnline } from "@/hooks/state/useIsOnline";
 import { useLocation } from "@/hooks/state/useLocation";
 import { useOutboxEntries } from "@/hooks/state/useOutbox";
 import { useIsSignedIn } from "@/hooks/state/useSession";
-import { joinDetails } from "@/utils/formatting";
 
 function buildShareText({ t, formatSize }, items) {
   const lines = items.map(
     ({ product, packCount }) =>
-      `• ${packCount} × ${joinDetails(product.name, product.brand, formatSize(product))}`,
+      `• ${packCount} × ${[product.name, product.brand, formatSize(product)].filter(Boolean).join(", ")}`,
   );
   return [t("list.title"), ...lines].join("\n");
 }
