@@ -40,12 +40,15 @@ function rankStores(items, offers) {
   );
   return offers
     .map(({ store, costs }) => {
-      const pricedItemCount = costs.filter(isPriced).length;
+      let totalCents = 0;
+      let pricedItemCount = 0;
+      for (let index = 0; index < costs.length; index += 1) {
+        totalCents += isPriced(costs[index]) ? costs[index] : estimates[index];
+        if (isPriced(costs[index])) pricedItemCount += 1;
+      }
       return {
         store,
-        totalCents: sumNumbers(
-          costs.map((cost, index) => (isPriced(cost) ? cost : estimates[index])),
-        ),
+        totalCents,
         pricedItemCount,
         estimatedItemCount: items.length - pricedItemCount,
       };

@@ -111,20 +111,26 @@ async function queryEachProduct(database, { productIds, viewerId, area }, select
 }
 
 /**
- * Lists the recommendable current prices of `scope.productIds` in `scope.area`.
+ * Lists the recommendable current prices of `scope.productIds` at `stores`, those of `scope.area`.
  * @returns {Promise<Map<string, [storeId: string, priceCents: number][]>>} by product id
  */
-export async function listAreaPrices(database, scope) {
-  // One row for each product: thousands of small rows take longer to parse than to select.
+export async function listAreaPrices(database, scope, stores) {
+  // Thousands of rows or UUIDs take longer to parse than to select. So each product is one row, and
+  // each store is its position in the sorted ids, which width_bucket finds by binary search.
+  const storeIds = stores.map(({ id }) => id).sort();
   const rows = await queryEachProduct(
     database,
     scope,
     (currentPrices) => sql`
-    SELECT string_agg(store_id::text, ',') AS store_ids, to_json(array_agg(price_cents)) AS amounts
-    FROM (${currentPrices}) AS prices WHERE ${matchRecommendable()} HAVING count(*) > 0`,
+    SELECT to_json(array_agg(position)) AS positions, to_json(array_agg(price_cents)) AS amounts
+    FROM (
+      SELECT store_id, price_cents, width_bucket(store_id, ${storeIds}::uuid[]) AS position
+      FROM (${currentPrices}) AS prices WHERE ${matchRecommendable()} OFFSET 0
+    ) AS prices
+    WHERE store_id = (${storeIds}::uuid[])[position] HAVING count(*) > 0`,
   );
-  const listPrices = (row) =>
-    row.store_ids.split(",").map((storeId, index) => [storeId, row.amounts[index]]);
+  const listPrices = ({ positions, amounts }) =>
+    positions.map((position, index) => [storeIds[position - 1], amounts[index]]);
   return new Map(rows.map((row) => [row.listed_id, listPrices(row)]));
 }
 

@@ -28,9 +28,11 @@ function findCheapestPoint(group) {
 async function listPriceMarkers(context, bounds, productId) {
   const { database } = context;
   const scope = await resolvePriceScope(context, productId);
-  const amounts = await listCurrentAmounts(database, scope);
-  const { pointsById } = await loadStorePoints(database);
-  // A store can be hidden between the two reads.
+  const [amounts, { pointsById }] = await Promise.all([
+    listCurrentAmounts(database, scope),
+    loadStorePoints(database),
+  ]);
+  // A store can be created or hidden between the two reads.
   const points = amounts
     .filter(({ storeId }) => pointsById.has(storeId))
     .map(({ id: priceId, storeId, priceCents }) => {

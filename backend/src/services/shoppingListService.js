@@ -49,19 +49,15 @@ export function removeItem(context, productId, { updatedAt }) {
 }
 
 export async function compareStores({ database, user }, { area }) {
-  const items = await shoppingListRepository.listUncheckedItems(database, user.id);
-  const productIds = items.map(({ productId }) => productId);
-  const [stores, pricesByProductId] = await Promise.all([
+  const [items, stores] = await Promise.all([
+    shoppingListRepository.listUncheckedItems(database, user.id),
     listStoresInArea(database, area),
-    listAreaPrices(database, { productIds, viewerId: user.id, area }),
   ]);
-  // A store can be created or hidden between the two reads.
-  const storeIds = new Set(stores.map(({ id }) => id));
+  const scope = { productIds: items.map(({ productId }) => productId), viewerId: user.id, area };
+  const pricesByProductId = await listAreaPrices(database, scope, stores);
   const pricedItems = items.map((item) => ({
     ...item,
-    prices: (pricesByProductId.get(item.productId) ?? []).filter(([storeId]) =>
-      storeIds.has(storeId),
-    ),
+    prices: pricesByProductId.get(item.productId) ?? [],
   }));
   return compareShoppingList(pricedItems, stores);
 }
