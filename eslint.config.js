@@ -24,7 +24,7 @@ const zones = [
     "navigation",
     "screens",
     "components",
-    "hooks",
+    "hooks services",
     "contexts",
     "api outbox",
     "utils constants",

@@ -1,6 +1,6 @@
 import { cleanText } from "./text.js";
 
-export const MIN_PRICE_CENTS = 1;
+const MIN_PRICE_CENTS = 1;
 export const MAX_PRICE_CENTS = 999_999;
 
 const CURRENCY = /^(?:€|euro?) ?| ?(?:€|euro?)$/gi;

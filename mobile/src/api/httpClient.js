@@ -3,7 +3,7 @@ import { create as createAxios, isCancel } from "axios";
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** A failed request. `status` is undefined when no response arrived. */
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor({ response, message }) {
     super(response?.data?.message ?? message);
     this.status = response?.status;

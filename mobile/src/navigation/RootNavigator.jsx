@@ -24,6 +24,9 @@ import { ShoppingListScreen } from "@/screens/shoppingList/ShoppingListScreen";
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
+// iOS 26 goes back on a swipe anywhere, which would take the drags of the chart and the maps.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -38,7 +41,7 @@ function TabNavigator() {
 
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
       <Stack.Screen name="ProductForm" component={ProductFormScreen} />

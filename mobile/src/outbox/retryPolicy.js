@@ -1,7 +1,7 @@
 import { isTransientError } from "@/api/httpClient";
 import { computeBackoffMs } from "@/utils/backoff";
 
-export const MAX_ATTEMPTS = 10;
+const MAX_ATTEMPTS = 10;
 
 const RETRY_BACKOFF = { baseMs: 2000, maxMs: 5 * 60_000 };
 

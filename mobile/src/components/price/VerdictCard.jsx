@@ -12,8 +12,9 @@ import { NearbyTip } from "@/components/price/NearbyTip";
 import { SPACING, TOUCH_TARGET } from "@/constants/layout";
 import { VERDICT_STYLES } from "@/constants/theme";
 import { useLocale } from "@/contexts/LocaleContext";
-import { usePriceSummaries } from "@/hooks/queries/usePrices";
-import { usePriceEntries } from "@/hooks/state/useOutbox";
+import { usePriceSummaries, useRecentPrices } from "@/hooks/queries/usePrices";
+import { useOutboxEntries, usePriceEntries } from "@/hooks/state/useOutbox";
+import { isPriceQueued } from "@/outbox/overlays";
 import { joinDetails } from "@/utils/formatting";
 import { describeGap } from "@/utils/verdicts";
 
@@ -68,11 +69,22 @@ function useQueuedPrice(product) {
     .at(-1);
 }
 
+/** While the latest price waits in the outbox to be withdrawn, the one before it takes its place. */
+function useLatestPrice(productId, summary) {
+  const withdrawals = useOutboxEntries("withdrawal");
+  const { items } = useRecentPrices(productId);
+  return (
+    summary?.latestPrice &&
+    [summary.latestPrice, ...items].find((price) => !isPriceQueued(price, withdrawals))
+  );
+}
+
 export function VerdictCard({ product, onChangeScope }) {
   const { t } = useLocale();
   const { query, isNearMe, nearby, area } = usePriceSummaries(product.id);
   const queuedPrice = useQueuedPrice(product);
   const summary = query.data;
+  const latestPrice = useLatestPrice(product.id, summary);
   if (!summary) {
     return (
       <Card>
@@ -81,7 +93,7 @@ export function VerdictCard({ product, onChangeScope }) {
     );
   }
 
-  const price = queuedPrice ?? summary.latestPrice;
+  const price = queuedPrice ?? latestPrice;
   const verdict = price
     ? previewVerdict(
         { storeId: price.store.id, priceCents: price.priceCents },

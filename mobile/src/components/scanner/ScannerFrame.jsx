@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -14,6 +14,7 @@ import { SCANNER_COLORS, WHITE } from "@/constants/colors";
 const WIDTH = 300;
 const HEIGHT = 208;
 const WINDOW_INSET = 8;
+const WINDOW_RADIUS = 18;
 const CORNERS = [
   "M3 60V28Q3 3 28 3H60",
   `M${WIDTH - 60} 3h32q25 0 25 25v32`,
@@ -32,17 +33,45 @@ function ScanLine() {
   return <Animated.View style={[styles.line, sweepStyle]} />;
 }
 
-/** The guide frame. Its window's shadow dims the rest of the camera image. */
+/** A path that covers any screen, with a rounded hole inside the frame at `x`, `y`. */
+function buildMaskPath({ x, y }) {
+  const width = WIDTH - 2 * (WINDOW_INSET + WINDOW_RADIUS);
+  const height = HEIGHT - 2 * (WINDOW_INSET + WINDOW_RADIUS);
+  const drawCorner = (xSign, ySign) =>
+    `a${WINDOW_RADIUS} ${WINDOW_RADIUS} 0 0 1 ${xSign * WINDOW_RADIUS} ${ySign * WINDOW_RADIUS}`;
+  return [
+    "M0 0H4000V4000H0z",
+    `M${x + WINDOW_INSET + WINDOW_RADIUS} ${y + WINDOW_INSET}`,
+    `h${width}${drawCorner(1, 1)}v${height}${drawCorner(-1, 1)}`,
+    `h${-width}${drawCorner(-1, -1)}v${-height}${drawCorner(1, -1)}z`,
+  ].join("");
+}
+
+/** The guide frame, and the mask that dims the rest of its parent. */
 export function ScannerFrame({ isBusy }) {
+  const [layout, setLayout] = useState();
   return (
-    <View aria-hidden style={styles.frame}>
-      <View style={[styles.window, isBusy && styles.dimmed]}>
-        {isBusy ? <Spinner color={WHITE} /> : <ScanLine />}
+    <>
+      <View style={[StyleSheet.absoluteFill, styles.mask]}>
+        {layout && (
+          <Svg width="100%" height="100%">
+            <Path d={buildMaskPath(layout)} fill={SCANNER_COLORS.mask} fillRule="evenodd" />
+          </Svg>
+        )}
       </View>
-      <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
-        <Path d={CORNERS} stroke={WHITE} strokeWidth={5} strokeLinecap="round" fill="none" />
-      </Svg>
-    </View>
+      <View
+        aria-hidden
+        onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+        style={styles.frame}
+      >
+        <View style={[styles.window, isBusy && styles.dimmed]}>
+          {isBusy ? <Spinner color={WHITE} /> : <ScanLine />}
+        </View>
+        <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
+          <Path d={CORNERS} stroke={WHITE} strokeWidth={5} strokeLinecap="round" fill="none" />
+        </Svg>
+      </View>
+    </>
   );
 }
 
@@ -51,9 +80,9 @@ const styles = StyleSheet.create({
   window: {
     flex: 1,
     justifyContent: "center",
-    borderRadius: 18,
-    boxShadow: `0 0 0 1000px ${SCANNER_COLORS.mask}`,
+    borderRadius: WINDOW_RADIUS,
   },
+  mask: { pointerEvents: "none" },
   dimmed: { backgroundColor: SCANNER_COLORS.mask },
   line: { height: 4, marginHorizontal: 16, borderRadius: 2, backgroundColor: SCANNER_COLORS.line },
 });

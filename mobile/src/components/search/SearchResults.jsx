@@ -63,6 +63,11 @@ export function SearchResults({ text, categoryId, renderProduct }) {
       {t("search.correction")} <AppText variant="chip">{page.correctedQuery}</AppText>
     </SecondaryText>
   );
+  const emptyState = hasReferences ? (
+    <SecondaryText>{t("search.empty.title")}</SecondaryText>
+  ) : (
+    <EmptyState icon="magnify" {...t("search.empty")} action={addAction} />
+  );
   const footer = page && (
     <>
       {hasReferences && (
@@ -86,7 +91,7 @@ export function SearchResults({ text, categoryId, renderProduct }) {
       header={correction}
       empty={
         page ? (
-          !hasReferences && <EmptyState icon="magnify" {...t("search.empty")} action={addAction} />
+          emptyState
         ) : (
           <QueryFallback query={query} skeleton={<SkeletonRows rowCount={6} pictureSize={52} />} />
         )

@@ -22,7 +22,6 @@ export const queryKeys = {
   productDetail: (productId) => [...products, productId, "detail"],
   editRights: (productId) => [...products, productId, "editRights"],
   prices: (productId) => [...products, productId, "prices"],
-  priceSummaries: (productId) => [...products, productId, "summary"],
   priceSummary: (productId, area) => [...products, productId, "summary", area],
   priceReport: (productId, days) => [...products, productId, "report", days],
   storePrices: (productId, filter) => [...products, productId, "storePrices", filter],

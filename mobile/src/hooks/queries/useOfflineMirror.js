@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { fetchPriceSummary } from "@/api/prices";
 import { useServices } from "@/contexts/ServicesContext";
+import { findCachedAreaState } from "@/hooks/queries/areaCache";
 import { queryKeys } from "@/hooks/queries/queryKeys";
 import { useCategories } from "@/hooks/queries/useCategories";
 import { useFavourites, usePersonalProducts } from "@/hooks/queries/useMyProducts";
-import { findCachedNearbySummary } from "@/hooks/queries/usePrices";
 import { useShoppingList } from "@/hooks/queries/useShoppingList";
 import { useKnownStores } from "@/hooks/queries/useStores";
 import { useNearbyArea } from "@/hooks/state/useLocation";
@@ -28,7 +28,8 @@ async function prefetchSummaries(
 
   function needsNearbySummary(productId) {
     const updatedAt =
-      findCachedNearbySummary(queryClient, productId, nearbyArea)?.dataUpdatedAt ?? 0;
+      findCachedAreaState(queryClient, queryKeys.priceSummary(productId, nearbyArea))
+        ?.dataUpdatedAt ?? 0;
     return Date.now() - updatedAt > SUMMARY_STALE_TIME_MS;
   }
 

@@ -1,4 +1,3 @@
-import { computeDistanceMeters } from "@cartellino/domain/geo";
 import { useMutation } from "@tanstack/react-query";
 import {
   fetchAlternatives,
@@ -9,6 +8,7 @@ import {
   fetchStorePrices,
 } from "@/api/prices";
 import { useServices } from "@/contexts/ServicesContext";
+import { findCachedAreaState } from "@/hooks/queries/areaCache";
 import { queryKeys } from "@/hooks/queries/queryKeys";
 import { TRANSIENT_QUERY, useApiQuery, usePagedQuery } from "@/hooks/queries/useApiQuery";
 import { useFeedback } from "@/hooks/state/useFeedback";
@@ -20,21 +20,6 @@ export function useRecentPrices(productId) {
   return usePagedQuery(queryKeys.prices(productId), (httpClient, cursor, signal) =>
     fetchPrices(httpClient, { productId, cursor }, signal),
   );
-}
-
-/** Returns the state of the latest cached summary whose own area has its center inside `area`. */
-export function findCachedNearbySummary(queryClient, productId, area) {
-  const isCenteredInArea = (cachedArea) =>
-    cachedArea?.radiusKm === area.radiusKm &&
-    computeDistanceMeters(cachedArea.center, area.center) <= area.radiusKm * 1000;
-  return queryClient
-    .getQueryCache()
-    .findAll({
-      queryKey: queryKeys.priceSummaries(productId),
-      predicate: ({ queryKey, state }) => state.data && isCenteredInArea(queryKey.at(-1)),
-    })
-    .map(({ state }) => state)
-    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)[0];
 }
 
 function usePriceSummary(productId, area, options) {
@@ -56,9 +41,10 @@ export function usePriceSummaries(productId) {
   const nationalQuery = usePriceSummary(productId, undefined, { enabled: Boolean(productId) });
   const nearbyQuery = usePriceSummary(productId, area, {
     enabled: Boolean(productId && area),
-    // With no signal in the store, the summary that was loaded at home says where it is cheaper.
     placeholderData: () =>
-      productId && area && findCachedNearbySummary(queryClient, productId, area)?.data,
+      productId &&
+      area &&
+      findCachedAreaState(queryClient, queryKeys.priceSummary(productId, area))?.data,
   });
   const nearby = area && nearbyQuery.data;
   const isNearMe = prefersNearMe && Boolean(nearby);

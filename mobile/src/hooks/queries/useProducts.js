@@ -10,7 +10,7 @@ import { useHistory } from "@/hooks/state/useHistory";
 import { useIsSignedIn } from "@/hooks/state/useSession";
 import { removeDuplicates } from "@/utils/collections";
 
-export function useProduct(productId) {
+function useProduct(productId) {
   return useApiQuery(
     queryKeys.productDetail(productId),
     (httpClient, signal) => fetchProduct(httpClient, productId, signal),

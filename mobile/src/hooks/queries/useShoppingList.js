@@ -1,4 +1,6 @@
 import { fetchListComparison, fetchShoppingList } from "@/api/shoppingList";
+import { useServices } from "@/contexts/ServicesContext";
+import { findCachedAreaState } from "@/hooks/queries/areaCache";
 import { queryKeys } from "@/hooks/queries/queryKeys";
 import { useApiQuery } from "@/hooks/queries/useApiQuery";
 import { useMirroredList } from "@/hooks/queries/useMyProducts";
@@ -32,12 +34,17 @@ export function useListMembership(product) {
 }
 
 export function useListComparison(items) {
+  const { queryClient } = useServices();
   const area = useNearbyArea();
   const hasRemainingItems = items.some(({ isChecked }) => !isChecked);
   const query = useApiQuery(
     queryKeys.listComparison(area),
     (httpClient, signal) => fetchListComparison(httpClient, area, signal),
-    { enabled: Boolean(area) && hasRemainingItems },
+    {
+      enabled: Boolean(area) && hasRemainingItems,
+      placeholderData: () =>
+        area && findCachedAreaState(queryClient, queryKeys.listComparison(area))?.data,
+    },
   );
   return { query, area, comparison: hasRemainingItems ? query.data : undefined };
 }
