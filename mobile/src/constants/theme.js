@@ -1,12 +1,12 @@
-import { MD3DarkTheme, MD3LightTheme, configureFonts } from "react-native-paper";
+import { configureFonts } from "react-native-paper";
 import { DARK_TOKENS, LIGHT_TOKENS } from "@/constants/colors";
 import { FONTS } from "@/constants/typography";
 
 /** Fills every Material colour role from `tokens`, so that none of Paper's default purple shows. */
-function buildTheme(baseTheme, tokens) {
+function buildTheme(tokens, { dark }) {
   const { surface, onSurface, primary, onPrimary, primaryContainer } = tokens;
   return {
-    ...baseTheme,
+    dark,
     fonts: configureFonts({
       config: { fontFamily: FONTS.regular, fontWeight: "normal", letterSpacing: 0 },
     }),
@@ -42,8 +42,8 @@ function buildTheme(baseTheme, tokens) {
 }
 
 export const THEMES = {
-  light: buildTheme(MD3LightTheme, LIGHT_TOKENS),
-  dark: buildTheme(MD3DarkTheme, DARK_TOKENS),
+  light: buildTheme(LIGHT_TOKENS, { dark: false }),
+  dark: buildTheme(DARK_TOKENS, { dark: true }),
 };
 
 /** The theme colours and the icon of each verdict level. */

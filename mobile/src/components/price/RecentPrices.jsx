@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { SecondaryText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { RowGroup } from "@/components/common/Card";
 import { StatusLine } from "@/components/common/StatusLine";
@@ -32,7 +33,9 @@ function PriceRow({ price, isNew, onOpenMenu }) {
       text={joinDetails(t("prices.saved"), day)}
     />
   ) : (
-    joinDetails(capitalizeText(day), price.reporterNickname ?? t("prices.anonymous"))
+    <SecondaryText numberOfLines={1}>
+      {joinDetails(capitalizeText(day), price.reporterNickname ?? t("prices.anonymous"))}
+    </SecondaryText>
   );
   return (
     <View>

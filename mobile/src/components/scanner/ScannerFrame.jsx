@@ -1,5 +1,5 @@
-import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -47,31 +47,30 @@ function buildMaskPath({ x, y }) {
   ].join("");
 }
 
-/** The guide frame, and the mask that dims the rest of its parent. */
-export function ScannerFrame({ isBusy }) {
-  const [layout, setLayout] = useState();
+/** Dims everything around the frame. It is taller than the screen, since the frame is above its center. */
+function ScannerMask() {
+  const screen = useWindowDimensions();
+  const size = { width: screen.width, height: screen.height * 1.5 };
+  const x = (size.width - WIDTH) / 2;
+  const y = (size.height - HEIGHT) / 2;
   return (
-    <>
-      <View style={[StyleSheet.absoluteFill, styles.mask]}>
-        {layout && (
-          <Svg width="100%" height="100%">
-            <Path d={buildMaskPath(layout)} fill={SCANNER_COLORS.mask} fillRule="evenodd" />
-          </Svg>
-        )}
+    <Svg {...size} style={{ position: "absolute", left: -x, top: -y }}>
+      <Path d={buildMaskPath({ x, y })} fill={SCANNER_COLORS.mask} fillRule="evenodd" />
+    </Svg>
+  );
+}
+
+export function ScannerFrame({ isBusy }) {
+  return (
+    <View aria-hidden style={styles.frame}>
+      <ScannerMask />
+      <View style={[styles.window, isBusy && styles.dimmed]}>
+        {isBusy ? <Spinner color={WHITE} /> : <ScanLine />}
       </View>
-      <View
-        aria-hidden
-        onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
-        style={styles.frame}
-      >
-        <View style={[styles.window, isBusy && styles.dimmed]}>
-          {isBusy ? <Spinner color={WHITE} /> : <ScanLine />}
-        </View>
-        <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
-          <Path d={CORNERS} stroke={WHITE} strokeWidth={5} strokeLinecap="round" fill="none" />
-        </Svg>
-      </View>
-    </>
+      <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
+        <Path d={CORNERS} stroke={WHITE} strokeWidth={5} strokeLinecap="round" fill="none" />
+      </Svg>
+    </View>
   );
 }
 
@@ -82,7 +81,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: WINDOW_RADIUS,
   },
-  mask: { pointerEvents: "none" },
   dimmed: { backgroundColor: SCANNER_COLORS.mask },
   line: { height: 4, marginHorizontal: 16, borderRadius: 2, backgroundColor: SCANNER_COLORS.line },
 });
