@@ -5,7 +5,7 @@ import { Touchable } from "@/components/common/Touchable";
 import { SPACING } from "@/constants/layout";
 
 /** The figures move under the texts when they would leave less than this. */
-const MIN_TEXT_WIDTH = 104;
+const MIN_TEXT_WIDTH = 80;
 
 /**
  * A picture, two lines of text and figures on the right. `action` is a control of its own at the end,
