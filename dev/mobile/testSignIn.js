@@ -1,12 +1,12 @@
 const SUBJECTS_BY_PROVIDER = { google: "shopper", apple: "moderator" };
 
 /** The development backend takes the ID token as the subject. `subject` overrides the seeded ones. */
-export function createTestSignIn(subject) {
+export function createTestSignIn({ subject, isCancelled } = {}) {
   return {
     providers: ["apple", "google"],
-    requestIdToken: async (provider) => ({
-      idToken: subject ?? SUBJECTS_BY_PROVIDER[provider],
-      nonce: "test",
-    }),
+    async requestIdToken(provider) {
+      if (isCancelled) return undefined;
+      return { idToken: subject ?? SUBJECTS_BY_PROVIDER[provider], nonce: "test" };
+    },
   };
 }

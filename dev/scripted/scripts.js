@@ -89,6 +89,30 @@ const STORE_TOTAL = {
   estimatedItemCount: 1,
 };
 
+const OWN_PRICE = {
+  price: { ...PRICE, localId: "scripted" },
+  product: PRODUCT,
+  observedAt: new Date().toISOString(),
+  status: "flagged",
+};
+
+const FLAGGED_PRICE = {
+  id: "00000000-0000-4000-8000-000000000005",
+  targetType: "price",
+  targetId: PRICE.id,
+  targetStatus: "flagged",
+  flagCount: 3,
+  reasons: ["wrong_price", "wrong_product", "offensive"].map((reason) => ({
+    reason,
+    flagCount: 1,
+  })),
+  notes: ["Sul cartellino c’è scritto 9,99: mancava la virgola."],
+  flaggedOn: PRICE.observedOn,
+  price: PRICE,
+  product: PRODUCT,
+  medianCents: RANGE.medianCents,
+};
+
 export const LONGEST_RESPONSES = {
   ...PRODUCT_RESPONSES,
   "GET /products/search": buildList([PRODUCT], { references: [] }),
@@ -110,6 +134,9 @@ export const LONGEST_RESPONSES = {
       dailyMedians: [{ day: PRICE.observedOn, medianCents: 999_999 }],
     },
   },
+  "GET /favourites": buildList([PRODUCT]),
+  "GET /me/prices": buildList([OWN_PRICE]),
+  "GET /moderation/flags": buildList([FLAGGED_PRICE], { openCount: 1 }),
   "GET /stores": buildList([STORE]),
   "GET /map/markers": {
     body: {
@@ -144,3 +171,8 @@ export function buildScript(mode, responses) {
     },
   };
 }
+
+export const REFUSED_PRICE_SCRIPT = buildScript("empty", {
+  ...LONGEST_RESPONSES,
+  "POST /prices": buildFailure(404, "store_not_found"),
+});

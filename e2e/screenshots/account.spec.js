@@ -1,8 +1,9 @@
+import { REFUSED_PRICE_SCRIPT } from "../../dev/scripted/scripts.js";
 import {
   buildDemoPath,
   openFromProfile,
-  openShoppingList,
   savePriceOffline,
+  saveRefusedPrice,
 } from "../support/flows.js";
 import { defineScene } from "../support/scenes.js";
 
@@ -18,6 +19,16 @@ defineScene("sign-in-failed", { path: buildDemoPath() }, async (phone) => {
   return phone.findText(phone.t("signIn.failed"));
 });
 
+defineScene(
+  "sign-in-cancelled",
+  { path: buildDemoPath(), query: { signIn: "cancelled" } },
+  async (phone) => {
+    await phone.tap(phone.t("priceSheet.title"));
+    await phone.tap(phone.t("signIn.google"));
+    return phone.findText(phone.t("signIn.cancelled"));
+  },
+);
+
 defineScene("my-products", { signIn: "google" }, async (phone) => {
   await phone.openTab("MyProducts");
   return phone.findText("Mozzarella");
@@ -32,38 +43,6 @@ defineScene("my-products-personal", { signIn: "google" }, async (phone) => {
 defineScene("my-products-guest", {}, async (phone) => {
   await phone.openTab("MyProducts");
   return phone.findText(phone.t("guest.favourites.title"));
-});
-
-defineScene("list", { signIn: "google" }, async (phone) => {
-  await openShoppingList(phone);
-  return phone.findText(phone.t("list.moreStores"));
-});
-
-defineScene("list-split", { signIn: "google" }, async (phone) => {
-  await openShoppingList(phone);
-  await phone.tapText(/, save |e risparmi/);
-  return phone.findText(phone.t("list.splitTitle"));
-});
-
-defineScene("list-search", { signIn: "google" }, async (phone) => {
-  await openShoppingList(phone);
-  await phone.tap(phone.t("product.add"));
-  await phone.fillField(phone.t("search.placeholder"), "latte");
-  return phone.findText("Latte intero UHT");
-});
-
-defineScene(
-  "list-location-denied",
-  { signIn: "google", query: { location: "blocked" } },
-  async (phone) => {
-    await openShoppingList(phone);
-    return phone.findText(phone.t("list.noArea.title"));
-  },
-);
-
-defineScene("list-guest", {}, async (phone) => {
-  await openShoppingList(phone);
-  return phone.findText(phone.t("guest.list.title"));
 });
 
 defineScene("profile", { signIn: "google" }, async (phone) => {
@@ -92,6 +71,19 @@ defineScene("profile-delete", { signIn: "google" }, async (phone) => {
   return phone.findText(phone.t("profile.deletion.title"));
 });
 
+defineScene("profile-end", { signIn: "google" }, async (phone) => {
+  await phone.openTab("Profile");
+  await phone.findText(phone.t("profile.delete")).scrollIntoViewIfNeeded();
+  return phone.findText(phone.t("profile.delete"));
+});
+
+defineScene("profile-sign-out-pending", { signIn: "google" }, async (phone) => {
+  await savePriceOffline(phone, "priceSheet.saveAndScan");
+  await phone.openTab("Profile");
+  await phone.tap(phone.t("profile.signOut"));
+  return phone.findText(phone.t("profile.unsentTitle"));
+});
+
 defineScene("my-prices", { signIn: "google" }, async (phone) => {
   await openFromProfile(phone, "myPrices.title");
   return phone.findRole("button", /^(Actions for|Azioni per)/);
@@ -101,6 +93,26 @@ defineScene("my-prices-pending", { signIn: "google" }, async (phone) => {
   await savePriceOffline(phone, "priceSheet.saveAndScan");
   await openFromProfile(phone, "myPrices.title");
   return phone.findRole("button", phone.t("outbox.cancel"));
+});
+
+defineScene(
+  "my-prices-not-sent",
+  { signIn: "google", script: REFUSED_PRICE_SCRIPT },
+  async (phone) => {
+    await saveRefusedPrice(phone);
+    await phone.tap(phone.t("common.view"));
+    return phone.findRole("button", phone.t("outbox.discard"));
+  },
+);
+
+defineScene("my-prices-correction", { signIn: "google", hasKeyboard: true }, async (phone) => {
+  await openFromProfile(phone, "myPrices.title");
+  await phone.page
+    .getByRole("button", { name: /^(Actions for|Azioni per)/ })
+    .first()
+    .click();
+  await phone.tap(phone.t("priceSheet.correctTitle"));
+  return phone.findText(phone.t("priceSheet.previewHint"));
 });
 
 defineScene("devices", { signIn: "google" }, async (phone) => {
@@ -116,25 +128,4 @@ defineScene("credits", {}, async (phone) => {
 defineScene("privacy", {}, async (phone) => {
   await openFromProfile(phone, "privacy.title");
   return phone.findText(phone.t("privacy.account.message"));
-});
-
-defineScene("moderation", { signIn: "apple" }, async (phone) => {
-  await openFromProfile(phone, "moderation.title");
-  return phone.findText(phone.t("moderation.statuses.flagged"));
-});
-
-defineScene("merge", { signIn: "apple" }, async (phone) => {
-  await openFromProfile(phone, "moderation.title");
-  await phone.tap(phone.t("moderation.merge"));
-  return phone.findText("Via Spallanzani");
-});
-
-defineScene("merge-confirmation", { signIn: "apple" }, async (phone) => {
-  await openFromProfile(phone, "moderation.title");
-  await phone.page
-    .getByRole("button", { name: phone.t("moderation.merge") })
-    .first()
-    .click();
-  await phone.tapText("Spaghetti n. 5");
-  return phone.findText(phone.t("merge.confirmTitle"));
 });

@@ -1,5 +1,8 @@
+import path from "node:path";
 import { UNKNOWN_BARCODE, buildDemoPath, openProduct, searchText } from "../support/flows.js";
 import { defineScene } from "../support/scenes.js";
+
+const PHOTO_PATH = path.join(import.meta.dirname, "../../mobile/assets/icon.png");
 
 defineScene("search", { path: buildDemoPath() }, async (phone) => {
   await phone.findText(phone.t("prices.recent")).waitFor();
@@ -66,4 +69,35 @@ defineScene("product-form-read-only", { signIn: "google" }, async (phone) => {
   await phone.tap(phone.t("product.menu"));
   await phone.tapText(phone.t("productForm.editTitle"));
   return phone.findText(phone.t("productForm.readOnly.title"));
+});
+
+defineScene("product-form-subcategory", {}, async (phone) => {
+  await phone.typeBarcode(UNKNOWN_BARCODE);
+  await phone.tap(phone.t("productForm.category"));
+  await phone.tap(/^(Pantry|Dispensa)$/);
+  return phone.findRole("radio", phone.t("productForm.otherSubcategory"));
+});
+
+defineScene("product-form-barcode-clash", { signIn: "apple" }, async (phone) => {
+  await openProduct(phone, "Mozzarella");
+  await phone.tap(phone.t("product.menu"));
+  await phone.tapText(phone.t("productForm.editTitle"));
+  await phone.fillField(phone.t("productForm.barcode"), "8001234567897");
+  await phone.tap(phone.t("productForm.save"));
+  return phone.findText(phone.t("productForm.clash.title"));
+});
+
+defineScene("product-photo-failed", { signIn: "apple" }, async (phone) => {
+  await phone.page.route("**/media", (route) => route.abort());
+  phone.page.on("filechooser", (chooser) => chooser.setFiles(PHOTO_PATH));
+  await openProduct(phone);
+  await phone.tap(phone.t("product.menu"));
+  await phone.tapText(phone.t("productForm.editTitle"));
+  await phone.tap(phone.t("productForm.photo.change"));
+  await phone.tap(phone.t("productForm.photo.gallery"));
+  await phone.page.waitForFunction(() =>
+    [...document.images].some((image) => image.naturalWidth === 800),
+  );
+  await phone.tap(phone.t("productForm.save"));
+  return phone.findText(phone.t("product.photoFailed"));
 });

@@ -1,9 +1,21 @@
+import { buildScript } from "../../dev/scripted/scripts.js";
 import { buildDemoPath, openFromProfile } from "../support/flows.js";
 import { defineScene } from "../support/scenes.js";
 
 defineScene("map-stores", {}, async (phone) => {
   await phone.openTab("Map");
   return phone.findRole("button", "Lidl");
+});
+
+defineScene("map-store-selected", {}, async (phone) => {
+  await phone.openTab("Map");
+  await phone.tap("Esselunga");
+  return phone.findText(phone.t("map.directions"));
+});
+
+defineScene("map-stores-empty", { script: buildScript("empty") }, async (phone) => {
+  await phone.openTab("Map");
+  return phone.findText(phone.t("map.noStores"));
 });
 
 defineScene("map-product", { path: buildDemoPath() }, async (phone) => {
@@ -22,6 +34,13 @@ defineScene("add-store", { signIn: "google" }, async (phone) => {
   await phone.tap(phone.t("addStore.title"));
   await phone.tap("Esselunga", "radio");
   return phone.findText(phone.t("addStore.save"));
+});
+
+defineScene("add-store-errors", { signIn: "google", hasKeyboard: true }, async (phone) => {
+  await phone.openTab("Map");
+  await phone.tap(phone.t("addStore.title"));
+  await phone.tap(phone.t("addStore.save"));
+  return phone.findText(phone.t("form.required"));
 });
 
 defineScene("add-store-duplicate", { signIn: "google" }, async (phone) => {

@@ -1,6 +1,6 @@
 import {
-  LONGEST_RESPONSES,
   PRODUCT,
+  REFUSED_PRICE_SCRIPT,
   buildFailure,
   buildScript,
 } from "../../dev/scripted/scripts.js";
@@ -30,13 +30,7 @@ defineScene("product-pending", { signIn: "google" }, async (phone) => {
 
 defineScene(
   "product-not-sent",
-  {
-    signIn: "google",
-    script: buildScript("empty", {
-      ...LONGEST_RESPONSES,
-      "POST /prices": buildFailure(404, "store_not_found"),
-    }),
-  },
+  { signIn: "google", script: REFUSED_PRICE_SCRIPT },
   async (phone) => {
     await scanAndTypePrice(phone, "9999,99");
     await phone.tap(phone.t("common.save"));
@@ -76,6 +70,20 @@ defineScene("flag", { signIn: "google" }, async (phone) => {
   await phone.tapText(phone.t("flag.title.product"));
   await phone.tapText(phone.t("flag.reasons.duplicate"));
   return phone.findText(phone.t("flag.send"));
+});
+
+defineScene("flag-note", { signIn: "google", hasKeyboard: true }, async (phone) => {
+  await openProduct(phone);
+  await phone.tap(phone.t("product.menu"));
+  await phone.tapText(phone.t("flag.title.product"));
+  await phone.tapText(phone.t("flag.reasons.wrong_product"));
+  await phone.fillField(phone.t("flag.note"), "Sono linguine");
+  return phone.findText(phone.t("flag.send"));
+});
+
+defineScene("product-photo", { path: buildDemoPath() }, async (phone) => {
+  await phone.tap(phone.t("product.enlargePhoto"));
+  return phone.findRole("button", phone.t("common.close"));
 });
 
 defineScene("report", { path: buildDemoPath() }, async (phone) => {

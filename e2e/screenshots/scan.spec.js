@@ -1,4 +1,10 @@
-import { UNKNOWN_BARCODE, savePriceOffline, scanAndTypePrice } from "../support/flows.js";
+import { REFUSED_PRICE_SCRIPT } from "../../dev/scripted/scripts.js";
+import {
+  UNKNOWN_BARCODE,
+  savePriceOffline,
+  saveRefusedPrice,
+  scanAndTypePrice,
+} from "../support/flows.js";
 import { defineScene } from "../support/scenes.js";
 
 defineScene("scan", {}, (phone) => {
@@ -12,6 +18,15 @@ defineScene("scan-saved-offline", { signIn: "google" }, async (phone) => {
 
 defineScene("scan-camera-denied", { query: { camera: "blocked" } }, (phone) => {
   return phone.findText(phone.t("scan.denied.title"));
+});
+
+defineScene("scan-camera-failed", { query: { camera: "failing" } }, (phone) => {
+  return phone.findText(phone.t("scan.failed.title"));
+});
+
+defineScene("scan-not-sent", { signIn: "google", script: REFUSED_PRICE_SCRIPT }, async (phone) => {
+  await saveRefusedPrice(phone);
+  return phone.findRole("button", phone.t("common.view"));
 });
 
 defineScene("scan-typed-barcode", { hasKeyboard: true }, async (phone) => {

@@ -18,31 +18,26 @@ const SCREENS = {
     options: FROM_PRODUCT,
     openScreen: () => {},
     emptyKey: "verdict.none",
-    hasLongContent: true,
   },
   report: {
     options: FROM_PRODUCT,
     openScreen: (phone) => phone.tap(phone.t("report.title")),
     emptyKey: "report.emptyMessage",
-    hasLongContent: true,
   },
   map: {
     options: FROM_PRODUCT,
     openScreen: (phone) => phone.tap(phone.t("product.showOnMap")),
     emptyKey: "map.noPrices",
-    hasLongContent: true,
   },
   search: {
     options: {},
     openScreen: (phone) => searchText(phone, "tagliatelle"),
     emptyKey: "search.empty.title",
-    hasLongContent: true,
   },
   list: {
     options: SIGNED_IN,
     openScreen: openShoppingList,
     emptyKey: "list.empty.title",
-    hasLongContent: true,
   },
   "my-products": {
     options: SIGNED_IN,
@@ -62,9 +57,7 @@ const SCREENS = {
   },
 };
 
-for (const [screenName, { options, openScreen, emptyKey, hasLongContent }] of Object.entries(
-  SCREENS,
-)) {
+for (const [screenName, { options, openScreen, emptyKey }] of Object.entries(SCREENS)) {
   function defineState(stateName, script, findMarker) {
     defineScene(`${screenName}-${stateName}`, { ...options, script }, async (phone) => {
       await openScreen(phone);
@@ -83,14 +76,14 @@ for (const [screenName, { options, openScreen, emptyKey, hasLongContent }] of Ob
     await phone.setOffline(true);
     return phone.findText(phone.t("states.offline.title"));
   });
-  if (emptyKey)
-    defineState("empty", buildScript("empty", PRODUCT_RESPONSES), (phone) =>
-      phone.findText(phone.t(emptyKey)),
-    );
-  if (hasLongContent)
-    defineState("longest", buildScript("empty", LONGEST_RESPONSES), (phone) =>
-      phone.findText(/999[.,]99/),
-    );
+  // The list of devices always holds the current one.
+  if (!emptyKey) continue;
+  defineState("empty", buildScript("empty", PRODUCT_RESPONSES), (phone) =>
+    phone.findText(phone.t(emptyKey)),
+  );
+  defineState("longest", buildScript("empty", LONGEST_RESPONSES), (phone) =>
+    phone.findText(/999[.,]99/),
+  );
 }
 
 defineScene(
@@ -99,5 +92,14 @@ defineScene(
   async (phone) => {
     await scanAndTypePrice(phone, "9999,99");
     return phone.findText(phone.t("verdict.high"));
+  },
+);
+
+defineScene(
+  "profile-longest",
+  { ...SIGNED_IN, script: buildScript("empty", LONGEST_RESPONSES) },
+  async (phone) => {
+    await phone.openTab("Profile");
+    return phone.findText(phone.t("moderation.title"));
   },
 );

@@ -32,6 +32,12 @@ export async function savePriceOffline(phone, buttonKey) {
   await phone.tap(phone.t(buttonKey));
 }
 
+/** Returns to Scan after a save that `REFUSED_PRICE_SCRIPT` refuses. */
+export async function saveRefusedPrice(phone) {
+  await scanAndTypePrice(phone, "9999,99");
+  await phone.tap(phone.t("priceSheet.saveAndScan"));
+}
+
 export async function openFromProfile(phone, titleKey) {
   await phone.openTab("Profile");
   await phone.tapText(phone.t(titleKey));

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 const DEMO_BARCODE = "8001234567897";
@@ -33,6 +34,13 @@ export function BarcodeCamera({ isTorchOn, onRead }) {
       </Pressable>
     </View>
   );
+}
+
+export function FailingCamera({ onError }) {
+  useEffect(() => {
+    onError();
+  }, [onError]);
+  return null;
 }
 
 const styles = StyleSheet.create({

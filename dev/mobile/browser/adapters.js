@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { BackHandler, Dimensions, Linking, TextInput } from "react-native";
 import { buildConfiguration } from "../configuration";
 import { createTestSignIn } from "../testSignIn";
-import { BarcodeCamera } from "./BarcodeCamera";
+import { BarcodeCamera, FailingCamera } from "./BarcodeCamera";
 import { MapCanvas } from "./MapCanvas";
 import { photosStandIn } from "./photos";
 
@@ -30,6 +30,11 @@ function createPermissionStandIn(permission) {
   return { getPermission, requestPermission: getPermission };
 }
 
+function createCameraStandIn(state) {
+  if (state === "failing") return { ...createPermissionStandIn(), BarcodeCamera: FailingCamera };
+  return { ...createPermissionStandIn(state), BarcodeCamera };
+}
+
 function watchOnline(onChange) {
   const listeners = new AbortController();
   for (const eventName of ["online", "offline"]) {
@@ -45,10 +50,7 @@ function watchPosition(onPosition) {
   return () => {};
 }
 
-/**
- * The page's query can set `camera` and `location` to "blocked", a sign-in `subject`, the `fontScale`
- * that layouts see, and the `api` URL.
- */
+/** The page's query sets the options that docs/development.md lists. */
 export function createAdapters() {
   const options = Object.fromEntries(new URLSearchParams(window.location.search));
   completeReactNative(options);
@@ -57,12 +59,15 @@ export function createAdapters() {
   return {
     configuration: { ...configuration, apiUrl: options.api ?? configuration.apiUrl },
     device: { platform: "android", name: "Browser preview" },
-    camera: { ...createPermissionStandIn(options.camera), BarcodeCamera },
+    camera: createCameraStandIn(options.camera),
     location: { ...createPermissionStandIn(options.location), watchPosition },
     map: { MapCanvas },
     network: { checkOnline: async () => navigator.onLine, watchOnline },
     photos: photosStandIn,
-    signIn: createTestSignIn(options.subject),
+    signIn: createTestSignIn({
+      subject: options.subject,
+      isCancelled: options.signIn === "cancelled",
+    }),
     storage: AsyncStorage,
     tokenStorage: {
       readToken: () => AsyncStorage.getItem(TOKEN_KEY),

@@ -37,7 +37,7 @@ export function MapHeader({ productQuery, markersQuery, onClearProduct }) {
             product={product}
             thumbnailSize={40}
             titleLines={1}
-            subtitle={subtitle}
+            {...(data?.storeCount !== 0 && { subtitle })}
             trailing={null}
             action={clearButton}
             onPress={() => openProduct(product)}

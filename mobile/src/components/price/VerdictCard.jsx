@@ -1,22 +1,20 @@
 import { previewVerdict } from "@cartellino/domain/convenience";
-import { getRomeDay } from "@cartellino/domain/day";
 import { StyleSheet, View } from "react-native";
-import { AppText, SecondaryText, useColor } from "@/components/common/AppText";
+import { AppText, useColor } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
 import { QueryFallback } from "@/components/feedback/QueryFallback";
 import { SkeletonCard } from "@/components/feedback/Skeleton";
 import { ConvenienceBar } from "@/components/price/ConvenienceBar";
+import { LatestPrice } from "@/components/price/LatestPrice";
 import { NearbyTip } from "@/components/price/NearbyTip";
 import { SPACING, TOUCH_TARGET } from "@/constants/layout";
 import { VERDICT_STYLES } from "@/constants/theme";
 import { useLocale } from "@/contexts/LocaleContext";
-import { usePriceSummaries, useRecentPrices } from "@/hooks/queries/usePrices";
-import { useOutboxEntries, usePriceEntries } from "@/hooks/state/useOutbox";
-import { isPriceQueued } from "@/outbox/overlays";
+import { usePriceSummaries } from "@/hooks/queries/usePrices";
+import { useLatestPrice } from "@/hooks/useLatestPrice";
 import { joinDetails } from "@/utils/formatting";
-import { describeGap } from "@/utils/verdicts";
 
 function VerdictBand({ level, scopeLabel, onChangeScope }) {
   const { t } = useLocale();
@@ -39,52 +37,11 @@ function VerdictBand({ level, scopeLabel, onChangeScope }) {
   );
 }
 
-function LatestPrice({ product, price, verdict }) {
-  const locale = useLocale();
-  const { t, formatPrice, formatUnitPrice, formatRelativeDay } = locale;
-  return (
-    <View>
-      <View style={styles.figures}>
-        <AppText variant="mainPrice">{formatPrice(price.priceCents)}</AppText>
-        <View style={styles.source}>
-          <SecondaryText align="right" numberOfLines={1}>
-            {t("verdict.latest", { store: price.store.name })}
-          </SecondaryText>
-          <SecondaryText align="right">{formatRelativeDay(price.observedOn)}</SecondaryText>
-        </View>
-      </View>
-      <SecondaryText>
-        {joinDetails(formatUnitPrice(price.priceCents, product), describeGap(locale, verdict))}
-      </SecondaryText>
-    </View>
-  );
-}
-
-/** The user's own price of today counts as the latest while it waits in the outbox. */
-function useQueuedPrice(product) {
-  return usePriceEntries(product)
-    .filter(({ errorCode }) => !errorCode)
-    .map(({ payload }) => ({ ...payload, observedOn: getRomeDay(payload.observedAt) }))
-    .filter(({ observedOn }) => observedOn === getRomeDay())
-    .at(-1);
-}
-
-/** While the latest price waits in the outbox to be withdrawn, the one before it takes its place. */
-function useLatestPrice(productId, summary) {
-  const withdrawals = useOutboxEntries("withdrawal");
-  const { items } = useRecentPrices(productId);
-  return (
-    summary?.latestPrice &&
-    [summary.latestPrice, ...items].find((price) => !isPriceQueued(price, withdrawals))
-  );
-}
-
 export function VerdictCard({ product, onChangeScope }) {
   const { t } = useLocale();
   const { query, isNearMe, nearby, area } = usePriceSummaries(product.id);
-  const queuedPrice = useQueuedPrice(product);
   const summary = query.data;
-  const latestPrice = useLatestPrice(product.id, summary);
+  const price = useLatestPrice(product, summary);
   if (!summary) {
     return (
       <Card>
@@ -93,7 +50,6 @@ export function VerdictCard({ product, onChangeScope }) {
     );
   }
 
-  const price = queuedPrice ?? latestPrice;
   const verdict = price
     ? previewVerdict(
         { storeId: price.store.id, priceCents: price.priceCents },
@@ -148,6 +104,4 @@ const styles = StyleSheet.create({
   verdict: { minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: 7 },
   scope: { minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: 2 },
   body: { gap: 6, paddingHorizontal: SPACING.side, paddingVertical: 12 },
-  figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.gap },
-  source: { flex: 1, minWidth: 120 },
 });

@@ -1,4 +1,5 @@
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { Children } from "react";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
@@ -7,19 +8,28 @@ import { Skeleton, SkeletonBlock } from "@/components/feedback/Skeleton";
 import { RADII } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useCategories, useCategoryStyle } from "@/hooks/queries/useCategories";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 const TILE_HEIGHT = 98;
+const TILE_GAP = 10;
 const SKELETON_TILE_COUNT = 12;
+
+function TileGrid({ children }) {
+  const width = useIsLargeText() ? "50%" : "33.33%";
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (tile) => (
+        <View style={[styles.cell, { width }]}>{tile}</View>
+      ))}
+    </View>
+  );
+}
 
 function CategoryTile({ category, onPress }) {
   const { getCategoryName } = useLocale();
   const { icon, color, tint } = useCategoryStyle(category.id);
-  const { fontScale } = useWindowDimensions();
   return (
-    <Touchable
-      onPress={onPress}
-      style={[styles.cell, styles.tile, { backgroundColor: tint, minWidth: 90 * fontScale }]}
-    >
+    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: tint }]}>
       <Icon name={icon} size={34} color={color} />
       <AppText variant="chip" align="center">
         {getCategoryName(category)}
@@ -32,29 +42,28 @@ export function CategoryGrid({ onSelect }) {
   const { query, listChildren } = useCategories();
   const skeleton = (
     <Skeleton>
-      <View style={styles.grid}>
+      <TileGrid>
         {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-          <View key={index} style={styles.cell}>
-            <SkeletonBlock height={TILE_HEIGHT} radius={RADII.card} />
-          </View>
+          <SkeletonBlock key={index} height={TILE_HEIGHT} radius={RADII.card} />
         ))}
-      </View>
+      </TileGrid>
     </Skeleton>
   );
   if (!query.data) return <QueryFallback query={query} skeleton={skeleton} />;
   return (
-    <View style={styles.grid}>
+    <TileGrid>
       {listChildren(null).map((category) => (
         <CategoryTile key={category.id} category={category} onPress={() => onSelect(category.id)} />
       ))}
-    </View>
+    </TileGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  cell: { flexGrow: 1, flexBasis: "30%" },
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -TILE_GAP / 2 },
+  cell: { padding: TILE_GAP / 2 },
   tile: {
+    flexGrow: 1,
     minHeight: TILE_HEIGHT,
     alignItems: "center",
     gap: 6,
