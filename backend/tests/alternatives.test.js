@@ -37,6 +37,14 @@ test("the three lowest unit prices are listed, whatever the pack price", async (
   assert.deepEqual(names, ["First", "Second", "Third"]);
 });
 
+test("a nearby offer is found behind many products that are cheaper only elsewhere", async () => {
+  const distantOffers = Array(15).fill({ priceCents: 50, isFar: true });
+
+  const names = await listAlternativeNames([...distantOffers, { name: "Nearby", priceCents: 190 }]);
+
+  assert.deepEqual(names, ["Nearby"]);
+});
+
 for (const [description, candidate] of Object.entries({
   "a higher unit price": { netQuantity: 100 },
   "another subcategory": { categoryId: "fresh-pasta" },

@@ -133,8 +133,9 @@ test("over 300 messages in one heartbeat close the socket with 1008", async () =
 test("the 51st subscription is refused", async () => {
   const user = await signIn();
   const client = await openSocket();
-  for (let index = 0; index < 50; index += 1)
+  for (let index = 0; index < 50; index += 1) {
     await client.subscribe(`product:${(await createProduct(user)).id}`);
+  }
 
   assert.equal((await client.subscribe("stores")).code, "subscription_limit_reached");
 });

@@ -7,6 +7,7 @@ import {
   createPriceFixtures,
   createProduct,
   createStore,
+  getPastTimestamp,
   hideTarget,
   listIds,
   moveNorth,
@@ -49,12 +50,28 @@ test("the markers of the whole country stand for every store", async () => {
   assert.equal(sumStoreCounts(body.markers), 19_000);
 });
 
-test("the markers of a product stand for every priced store and show the lowest price", async () => {
+test("the markers of a product stand for every priced store", async () => {
   const { markers } = (await getMarkers({ bounds: ITALY, productId: widespreadProduct.id })).body;
 
+  assert.equal(sumStoreCounts(markers), 5000);
+});
+
+test("a group of priced stores shows its lowest price", async () => {
+  const { markers } = (await getMarkers({ bounds: ITALY, productId: widespreadProduct.id })).body;
+
+  assert.equal(Math.min(...markers.map(({ price }) => price.priceCents)), 100);
+});
+
+test("a pin shows its store's latest price", async () => {
+  const { product, store } = await createPriceFixtures();
+  await createPrice(user, { product, store, priceCents: 100, observedAt: getPastTimestamp(3) });
+  await createPrice(user, { product, store, priceCents: 150 });
+
+  const { markers } = (await getMarkers({ bounds: ITALY, productId: product.id })).body;
+
   assert.deepEqual(
-    [sumStoreCounts(markers), Math.min(...markers.map(({ price }) => price.priceCents))],
-    [5000, 100],
+    markers.map(({ price }) => price.priceCents),
+    [150],
   );
 });
 
@@ -82,14 +99,23 @@ test("inverted bounds are refused", async () => {
   );
 });
 
-test("a store is on the map as soon as it is created, and off it as soon as it is hidden", async () => {
+const listMarkerIds = async (bounds) => listIds((await getMarkers({ bounds })).body.markers);
+
+test("a store is on the map as soon as it is created", async () => {
   const bounds = "45.9,11,46.1,11.2";
-  const listMarkerIds = async () => listIds((await getMarkers({ bounds })).body.markers);
-  await listMarkerIds();
+  await listMarkerIds(bounds);
 
   const store = await createStore(user, { lat: 46, lng: 11.1 });
-  assert.deepEqual(await listMarkerIds(), [store.id]);
+
+  assert.deepEqual(await listMarkerIds(bounds), [store.id]);
+});
+
+test("a store is off the map as soon as it is hidden", async () => {
+  const bounds = "45.9,12,46.1,12.2";
+  const store = await createStore(user, { lat: 46, lng: 12.1 });
+  await listMarkerIds(bounds);
 
   await hideTarget("store", store);
-  assert.deepEqual(await listMarkerIds(), []);
+
+  assert.deepEqual(await listMarkerIds(bounds), []);
 });

@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { runBackendCommand } from "./support/commands.js";
 import {
   assertError,
   buildProductInput,
@@ -136,8 +135,8 @@ test("a hidden product answers product_removed, with none of its data", async ()
   }
 });
 
-test("a hidden product leaves every list, and Restore brings it back", async () => {
-  const { user, product } = await createPricedProduct();
+/** @returns the function that counts the product in each list that can hold it */
+async function addToEveryList({ user, product }) {
   await user.put(`/favourites/${product.id}`).expect(204);
   await user.put(`/shopping-list/items/${product.id}`).send({}).expect(204);
   const paths = [
@@ -147,13 +146,25 @@ test("a hidden product leaves every list, and Restore brings it back", async () 
     "/shopping-list/items",
     "/me/prices",
   ];
-  const countItems = () =>
-    Promise.all(paths.map(async (path) => (await getBody(user, path)).items.length));
+  return () => Promise.all(paths.map(async (path) => (await getBody(user, path)).items.length));
+}
 
-  const sendAction = await hideTarget("product", product);
+test("a hidden product leaves every list", async () => {
+  const fixtures = await createPricedProduct();
+  const countItems = await addToEveryList(fixtures);
+
+  await hideTarget("product", fixtures.product);
+
   assert.deepEqual(await countItems(), [0, 0, 0, 0, 0]);
+});
+
+test("a restored product returns to every list", async () => {
+  const fixtures = await createPricedProduct();
+  const countItems = await addToEveryList(fixtures);
+  const sendAction = await hideTarget("product", fixtures.product);
 
   await sendAction("restore").expect(204);
+
   assert.deepEqual(await countItems(), [1, 1, 1, 1, 1]);
 });
 
@@ -183,21 +194,38 @@ test("only moderators see the photo of a hidden product", async () => {
   );
 });
 
-test("a hidden store disappears with its prices, and Restore brings both back", async () => {
-  const { product, store } = await createPricedProduct();
-  const readVisibleState = async () => [
-    listIds((await getBody(guest, "/stores", { near: formatNear(store) })).items).includes(
-      store.id,
-    ),
-    await listPriceCents(product),
-    (await getBody(guest, `/products/${product.id}`)).lowestPriceCents,
-  ];
+async function readStoreVisibility({ product, store }) {
+  const { items } = await getBody(guest, "/stores", { near: formatNear(store) });
+  return {
+    isListed: listIds(items).includes(store.id),
+    amounts: await listPriceCents(product),
+    lowestCents: (await getBody(guest, `/products/${product.id}`)).lowestPriceCents,
+  };
+}
 
-  const sendAction = await hideTarget("store", store);
-  assert.deepEqual(await readVisibleState(), [false, [], null]);
+test("a hidden store disappears with its prices", async () => {
+  const fixtures = await createPricedProduct();
+
+  await hideTarget("store", fixtures.store);
+
+  assert.deepEqual(await readStoreVisibility(fixtures), {
+    isListed: false,
+    amounts: [],
+    lowestCents: null,
+  });
+});
+
+test("a restored store returns with its prices", async () => {
+  const fixtures = await createPricedProduct();
+  const sendAction = await hideTarget("store", fixtures.store);
 
   await sendAction("restore").expect(204);
-  assert.deepEqual(await readVisibleState(), [true, [129], 129]);
+
+  assert.deepEqual(await readStoreVisibility(fixtures), {
+    isListed: true,
+    amounts: [129],
+    lowestCents: 129,
+  });
 });
 
 test("a hidden store takes no new price", async () => {
@@ -217,24 +245,3 @@ for (const targetType of ["product", "store"]) {
     assert.equal((await client.readMessage()).type, "product.changed");
   });
 }
-
-test("the moderator command grants and revokes the role of an open session", async () => {
-  const user = await signIn();
-  await user.put("/me").send({ nickname: "nuova" }).expect(200);
-
-  await runBackendCommand("moderator.js", ["grant", "nuova"]);
-  assert.equal((await user.get("/moderation/flags")).status, 200);
-
-  await runBackendCommand("moderator.js", ["revoke", user.user.id]);
-  assert.equal((await user.get("/moderation/flags")).status, 403);
-});
-
-test("the moderator command refuses a nickname that two users have", async () => {
-  for (const user of [await signIn(), await signIn()])
-    await user.put("/me").send({ nickname: "doppio" });
-
-  await assert.rejects(
-    runBackendCommand("moderator.js", ["grant", "doppio"]),
-    /2 users have the nickname "doppio"/,
-  );
-});

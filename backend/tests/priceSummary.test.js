@@ -46,8 +46,9 @@ test("a report older than 90 days is not a current price", async () => {
 
 test("the boundary prices are the two lowest and the two highest", async () => {
   const { user, product } = await createPriceFixtures();
-  for (const priceCents of [300, 100, 500, 200, 400])
+  for (const priceCents of [300, 100, 500, 200, 400]) {
     await createPrice(user, { product, priceCents });
+  }
 
   const { boundaryPrices } = await getSummary(product);
 

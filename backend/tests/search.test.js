@@ -69,8 +69,9 @@ test("a search with matches is not corrected", async () => {
 });
 
 test("a typo that one product has too also finds the common spelling", async () => {
-  for (const name of ["Gorgonzolla", ...Array(40).fill("Gorgonzola")])
+  for (const name of ["Gorgonzolla", ...Array(40).fill("Gorgonzola")]) {
     await createProduct(user, { name });
+  }
 
   const { items } = await search({ q: "gorgonzolla", limit: 3 });
 

@@ -100,11 +100,20 @@ for (const [name, lat, lng] of [
 }
 
 test("chain suggestions merge spellings and put the largest chain first", async () => {
-  for (const chain of ["Eurospar", "Eurospin", "EUROSPIN", "Eurospin"])
+  for (const chain of ["Eurospar", "Eurospin", "EUROSPIN", "Eurospin"]) {
     await createStore(user, { chain });
+  }
 
   assert.deepEqual((await getBody(guest, "/chains", { q: "euro" })).items, [
     "Eurospin",
     "Eurospar",
   ]);
+});
+
+test("a new chain is suggested at once, whatever its apostrophes and accents", async () => {
+  await getBody(guest, "/chains", { q: "dipiu" });
+
+  await createStore(user, { chain: "Di’Più" });
+
+  assert.deepEqual((await getBody(guest, "/chains", { q: "dipiu" })).items, ["Di’Più"]);
 });

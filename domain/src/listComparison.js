@@ -1,3 +1,4 @@
+import { findCheapestPair } from "./cheapestPair.js";
 import { computeMedianCents } from "./statistics.js";
 
 const MIN_SPLIT_SAVING_CENTS = 100;
@@ -8,7 +9,7 @@ const MISSING_COST = 2 ** 40;
  * @typedef {object} ListItem
  * @property {string} productId
  * @property {number} packCount
- * @property {[storeId: string, priceCents: number][]} prices at most one for each store
+ * @property {Int32Array} amounts the cents of one pack at each store, or 0 where it has no price
  *
  * @typedef {object} Offer what the items cost at one store
  * @property {object} store
@@ -16,28 +17,27 @@ const MISSING_COST = 2 ** 40;
  */
 
 const isPriced = (cost) => cost < MISSING_COST;
+const hasPrice = ({ amounts }) => amounts.some(Boolean);
 const sumNumbers = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 
 /** @returns {Offer[]} one for each store that has at least one price */
 function buildOffers(items, stores) {
-  const offers = stores.map((store) => ({
-    store,
-    costs: new Float64Array(items.length).fill(MISSING_COST),
-  }));
-  const costsByStoreId = new Map(offers.map(({ store, costs }) => [store.id, costs]));
-  items.forEach(({ packCount, prices }, itemIndex) => {
-    for (const [storeId, priceCents] of prices) {
-      costsByStoreId.get(storeId)[itemIndex] = packCount * priceCents;
-    }
-  });
-  return offers.filter(({ costs }) => costs.some(isPriced));
+  return stores
+    .map((store, storeIndex) => {
+      const costs = new Float64Array(items.length);
+      items.forEach(({ packCount, amounts }, itemIndex) => {
+        costs[itemIndex] = packCount * amounts[storeIndex] || MISSING_COST;
+      });
+      return { store, costs };
+    })
+    .filter(({ costs }) => costs.some(isPriced));
 }
 
-function rankStores(items, offers) {
-  const estimates = items.map(
-    ({ packCount, prices }) =>
-      packCount * computeMedianCents(prices.map(([, priceCents]) => priceCents)),
-  );
+function estimateCost({ packCount, amounts }) {
+  return packCount * computeMedianCents(amounts.filter(Boolean));
+}
+
+function rankStores(offers, estimates) {
   return offers
     .map(({ store, costs }) => {
       let totalCents = 0;
@@ -50,46 +50,15 @@ function rankStores(items, offers) {
         store,
         totalCents,
         pricedItemCount,
-        estimatedItemCount: items.length - pricedItemCount,
+        estimatedItemCount: costs.length - pricedItemCount,
       };
     })
-    .filter(({ pricedItemCount }) => 2 * pricedItemCount >= items.length)
+    .filter(({ pricedItemCount }) => 2 * pricedItemCount >= estimates.length)
     .sort(
       (first, second) =>
         first.totalCents - second.totalCents ||
         first.estimatedItemCount - second.estimatedItemCount,
     );
-}
-
-/** Sums min(a, b) as (a + b - |a - b|) / 2, which has no branch and is several times faster here. */
-function sumLowerCosts(firstCosts, secondCosts) {
-  let doubledCents = 0;
-  for (let index = 0; index < firstCosts.length; index += 1) {
-    const first = firstCosts[index];
-    const second = secondCosts[index];
-    doubledCents += first + second - Math.abs(first - second);
-  }
-  return doubledCents / 2;
-}
-
-function hasLowerCost(offer, otherOffer) {
-  return offer.costs.some((cost, index) => cost < otherOffer.costs[index]);
-}
-
-/** Finds the cheapest two stores, at most `maxTotalCents`, of which each is cheaper for some item. */
-function findCheapestPair(offers, maxTotalCents) {
-  let cheapestPair;
-  let limitCents = maxTotalCents;
-  offers.forEach((first, firstIndex) => {
-    for (const second of offers.slice(firstIndex + 1)) {
-      const totalCents = sumLowerCosts(first.costs, second.costs);
-      if (totalCents <= limitCents && hasLowerCost(first, second) && hasLowerCost(second, first)) {
-        cheapestPair = [first, second];
-        limitCents = totalCents - 1;
-      }
-    }
-  });
-  return cheapestPair;
 }
 
 function buildBaskets(items, pair) {
@@ -104,8 +73,8 @@ function buildBaskets(items, pair) {
   return baskets.sort((first, second) => second.items.length - first.items.length);
 }
 
-function findBestSplit(items, offers, topStore) {
-  const pair = topStore && findCheapestPair(offers, topStore.totalCents - MIN_SPLIT_SAVING_CENTS);
+function findBestSplit({ items, offers, estimates }, topStore) {
+  const pair = findCheapestPair(offers, estimates, topStore.totalCents - MIN_SPLIT_SAVING_CENTS);
   if (!pair) return null;
   const baskets = buildBaskets(items, pair);
   const totalCents = sumNumbers(baskets.map((basket) => basket.totalCents));
@@ -127,18 +96,19 @@ function findCheapestPrice({ productId, packCount }, itemIndex, offers) {
 /**
  * Ranks `stores` by their total for `listItems` and finds the best split across two of them.
  * @param {ListItem[]} listItems the unticked items
- * @param {{ id: string }[]} stores those of all the prices, nearest first, which decides a tie
+ * @param {object[]} stores in the order of `amounts`: nearest first, which decides a tie
  */
 export function compareShoppingList(listItems, stores) {
-  const items = listItems.filter(({ prices }) => prices.length > 0);
+  const items = listItems.filter(hasPrice);
   const offers = buildOffers(items, stores);
-  const ranking = rankStores(items, offers);
+  const estimates = Float64Array.from(items, estimateCost);
+  const ranking = rankStores(offers, estimates);
   return {
     stores: ranking,
     cheapestPrices: items.map((item, itemIndex) => findCheapestPrice(item, itemIndex, offers)),
     unpricedProductIds: listItems
-      .filter(({ prices }) => prices.length === 0)
+      .filter((item) => !hasPrice(item))
       .map(({ productId }) => productId),
-    bestSplit: findBestSplit(items, offers, ranking[0]),
+    bestSplit: ranking.length > 0 ? findBestSplit({ items, offers, estimates }, ranking[0]) : null,
   };
 }

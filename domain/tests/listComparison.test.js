@@ -10,7 +10,7 @@ function compareTable(table, packCounts = []) {
   const items = table.map((row, index) => ({
     productId: `product-${index}`,
     packCount: packCounts[index] ?? 1,
-    prices: [...row.entries()].filter(([, priceCents]) => priceCents !== null),
+    amounts: Int32Array.from(row),
   }));
   return compareShoppingList(items, STORES);
 }

@@ -6,7 +6,8 @@ import { runImport } from "./runImport.js";
 
 await runCommand(async () => {
   const { positionals } = parseArgs({ allowPositionals: true });
-  if (positionals.length !== 1)
+  if (positionals.length !== 1) {
     throw new UsageError("Usage: npm run import:stores --prefix backend -- FILE");
+  }
   await runImport((context) => importStores(context, resolveArgumentPath(positionals[0])));
 });

@@ -1,32 +1,15 @@
 import path from "node:path";
 import { runner } from "node-pg-migrate";
-import pg from "pg";
-import { UsageError } from "../errors/usageError.js";
+import { runWithClient } from "./directClient.js";
 
-/** Calls `runStatements` with a connection of its own, outside the pool and its timeouts. */
-export async function runWithClient(databaseUrl, runStatements) {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5000 });
-  await client.connect().catch((error) => {
-    throw new UsageError(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). ` +
-        "Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/cartellino.",
-      { cause: error },
-    );
-  });
-  try {
-    return await runStatements(client);
-  } finally {
-    await client.end();
-  }
-}
-
-/** @returns {Promise<string[]>} the names of the migrations that were pending */
-export async function applyMigrations(databaseUrl) {
+/** @returns {Promise<string[]>} the names of the migrations that were applied */
+export async function applyMigrations(databaseUrl, maxCount = Infinity) {
   const migrations = await runWithClient(databaseUrl, (client) =>
     runner({
       dbClient: client,
       dir: path.join(import.meta.dirname, "../../migrations"),
       direction: "up",
+      count: maxCount,
       migrationsTable: "migrations",
       advisoryLockMode: "wait",
       log: () => {},

@@ -1,5 +1,5 @@
 import pg from "pg";
-import { runWithClient } from "./migrations.js";
+import { runWithClient } from "./directClient.js";
 
 const UNKNOWN_DATABASE = "3D000";
 

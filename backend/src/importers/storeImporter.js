@@ -72,10 +72,13 @@ export async function importStores({ database, report }, filePath) {
     for (const element of elements.slice(start, start + BATCH_SIZE)) {
       report.addReadRow();
       const { store, skipReason } = convertElement(element ?? {});
-      if (!store) report.addOutcome(`skipped: ${skipReason}`);
-      else if (userStores.some((userStore) => isSameStore(userStore, store))) {
+      if (!store) {
+        report.addOutcome(`skipped: ${skipReason}`);
+      } else if (userStores.some((userStore) => isSameStore(userStore, store))) {
         report.addOutcome("skipped: a user has added it");
-      } else stores.push(store);
+      } else {
+        stores.push(store);
+      }
     }
     report.addBatch("stores", stores.length, await importRepository.upsertStores(database, stores));
   }

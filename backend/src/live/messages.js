@@ -28,8 +28,9 @@ function parseMessage(frame) {
 
 /** Checks access to `topic`. The topic of a merged product resolves to that of its survivor. */
 async function resolveTopic(database, { userId }, topic) {
-  if (topic === "account" && !userId)
+  if (topic === "account" && !userId) {
     throw new ApiError("unauthorized", "The account topic requires a token");
+  }
   const [, productId] = topic.split(":");
   if (!productId) return topic;
   // A hidden product can be followed, so that an open screen learns of its restoration.

@@ -1,28 +1,34 @@
+import { buildTiles } from "@cartellino/domain/mapGrid";
 import sql from "sql-template-tag";
-import { selectStorePrices } from "./priceFragments.js";
+import {
+  PRICE_COLUMNS,
+  joinPriceTables,
+  mapPriceRow,
+  selectStorePrices,
+} from "./priceFragments.js";
+import { createSnapshotLoader } from "./storeSnapshot.js";
 
-const snapshotsByDatabase = new WeakMap();
-
-async function readStorePoints(database) {
+/** Loads the position of every active store, which a map of the whole country needs. */
+export const loadStorePoints = createSnapshotLoader(async (database) => {
   const points = await database.query(sql`SELECT id, lat, lng FROM stores WHERE status = 'active'`);
-  return { points, pointsById: new Map(points.map((point) => [point.id, point])) };
-}
+  return {
+    tiles: buildTiles(points),
+    pointsById: new Map(points.map((point) => [point.id, point])),
+  };
+});
 
-/**
- * Returns the position of every active store, which a map of the whole country needs. They are read
- * again only when `store_revision` has changed, so the copy in memory is never stale.
- */
-export async function loadStorePoints(database) {
-  const { revision } = await database.queryRow(sql`SELECT revision FROM store_revision`);
-  if (snapshotsByDatabase.get(database)?.revision !== revision) {
-    const result = readStorePoints(database);
-    snapshotsByDatabase.set(database, { revision, result });
-    result.catch(() => snapshotsByDatabase.delete(database));
-  }
-  return snapshotsByDatabase.get(database).result;
-}
-
+/** Returns the current prices as two parallel arrays, which parse faster than thousands of rows. */
 export function listCurrentAmounts(database, scope) {
-  return database.query(sql`
-    SELECT id, store_id AS "storeId", price_cents AS "priceCents" FROM (${selectStorePrices(scope)}) AS prices`);
+  return database.queryRow(sql`
+    SELECT coalesce(json_agg(store_id), '[]') AS "storeIds", json_agg(price_cents) AS amounts
+    FROM (${selectStorePrices(scope)}) AS prices`);
+}
+
+export async function listCurrentPrices(database, scope, storeIds) {
+  const prices = sql`
+    SELECT prices.id FROM unnest(${storeIds}::uuid[]) AS listed (id) CROSS JOIN LATERAL (
+      SELECT id FROM (${selectStorePrices(scope)}) AS prices WHERE store_id = listed.id OFFSET 0
+    ) AS prices`;
+  const rows = await database.query(sql`SELECT ${PRICE_COLUMNS} FROM ${joinPriceTables(prices)}`);
+  return rows.map((row) => mapPriceRow(row, scope));
 }

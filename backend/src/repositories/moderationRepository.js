@@ -15,7 +15,10 @@ import { STORE_COLUMNS, mapStoreRow } from "./storeFragments.js";
 const TARGETS_BY_STATE = {
   open: sql`
     SELECT target_type, target_id, ${selectMicroseconds(sql`min(created_at)`)} AS sort_value,
-      CASE (SELECT status FROM price_reports WHERE id = target_id) WHEN 'flagged' THEN 0 ELSE 1 END AS priority
+      CASE
+        WHEN target_type = 'price' AND (SELECT status FROM price_reports WHERE id = target_id) = 'flagged'
+        THEN 0 ELSE 1
+      END AS priority
     FROM flags WHERE state = 'open' GROUP BY target_type, target_id`,
   hidden: sql`
     SELECT target_type, target_id, -id AS sort_value, 0 AS priority
@@ -103,7 +106,7 @@ export async function listQueue(database, { state, after, rowCount }) {
 
 export async function countOpenTargets(database) {
   const { count } = await database.queryRow(sql`
-    SELECT count(DISTINCT (target_type, target_id)) FROM flags WHERE state = 'open'`);
+    SELECT count(DISTINCT target_id) FROM flags WHERE state = 'open'`);
   return count;
 }
 

@@ -16,7 +16,7 @@ export function findPhotoUsage(database, photoKey) {
       EXISTS (SELECT FROM barcode_references WHERE photo_key = photos.key) AS "isReferencePhoto",
       (
         SELECT coalesce(
-          json_agg(json_build_object('visibility', visibility, 'status', status, 'ownerId', owner_id)),
+          json_agg(json_build_object('visibility', visibility, 'status', status)),
           '[]'
         )
         FROM products WHERE photo_key = photos.key

@@ -6,6 +6,11 @@ import { mapStoreRow, selectDistanceTo, selectStoreIdsInArea } from "./storeFrag
 export const IS_AT_ACTIVE_STORE = sql`
   store_id NOT IN (SELECT id FROM stores WHERE status = 'hidden')`;
 
+/** IS TRUE makes the area a hashed filter on the product's reports, never the driver of a join. */
+function matchStoresInArea(area) {
+  return sql`(store_id IN (${selectStoreIdsInArea(area)})) IS TRUE`;
+}
+
 /**
  * Selects the reports that count for one viewer. Every list and statistic reads through it.
  * @param {object} scope
@@ -15,7 +20,6 @@ export const IS_AT_ACTIVE_STORE = sql`
  * @param {{ center: { lat: number, lng: number }, radiusMeters: number }} [scope.area]
  */
 export function selectVisibleReports({ productId, viewerId, days = CURRENT_PRICE_DAYS, area }) {
-  // IS TRUE makes the area a hashed filter on the product's reports, never the driver of a join.
   return sql`
     SELECT id, store_id, price_cents, is_promo, observed_on, observed_at
     FROM price_reports
@@ -23,8 +27,7 @@ export function selectVisibleReports({ productId, viewerId, days = CURRENT_PRICE
       AND status = 'active'
       AND observed_on >= ${getWindowStartDay(days)}
       AND (NOT is_private OR user_id = ${viewerId})
-      AND ${IS_AT_ACTIVE_STORE}
-      ${includeIf(area, () => sql`AND (store_id IN (${selectStoreIdsInArea(area)})) IS TRUE`)}`;
+      AND ${area ? matchStoresInArea(area) : IS_AT_ACTIVE_STORE}`;
 }
 
 /** Keeps the latest of `reports` for each store. */

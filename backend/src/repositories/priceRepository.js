@@ -5,8 +5,6 @@ import {
   PRICE_TABLES,
   joinPriceTables,
   mapPriceRow,
-  matchRecommendable,
-  selectCheapestPrice,
   selectStorePrices,
   selectVisibleReports,
 } from "./priceFragments.js";
@@ -88,57 +86,4 @@ export async function listOwnPrices(database, { userId, afterId, rowCount }) {
     },
     sortKey: row.id,
   }));
-}
-
-const PARALLEL_QUERY_COUNT = 3;
-
-/**
- * Runs `selectRows(currentPrices)` for each of `productIds`. The products are divided between several
- * connections, since one query uses one core.
- */
-async function queryEachProduct(database, { productIds, viewerId, area }, selectRows) {
-  const currentPrices = selectStorePrices({ productId: sql`listed.id`, viewerId, area });
-  const queries = Array.from(
-    { length: Math.min(PARALLEL_QUERY_COUNT, productIds.length) },
-    (_, part) => {
-      const partIds = productIds.filter((_id, index) => index % PARALLEL_QUERY_COUNT === part);
-      return database.query(sql`
-      SELECT listed.id AS listed_id, selected.* FROM unnest(${partIds}::uuid[]) AS listed (id)
-      CROSS JOIN LATERAL (${selectRows(currentPrices)}) AS selected`);
-    },
-  );
-  return (await Promise.all(queries)).flat();
-}
-
-/**
- * Lists the recommendable current prices of `scope.productIds` at `stores`, those of `scope.area`.
- * @returns {Promise<Map<string, [storeId: string, priceCents: number][]>>} by product id
- */
-export async function listAreaPrices(database, scope, stores) {
-  // Thousands of rows or UUIDs take longer to parse than to select. So each product is one row, and
-  // each store is its position in the sorted ids, which width_bucket finds by binary search.
-  const storeIds = stores.map(({ id }) => id).sort();
-  const rows = await queryEachProduct(
-    database,
-    scope,
-    (currentPrices) => sql`
-    SELECT to_json(array_agg(position)) AS positions, to_json(array_agg(price_cents)) AS amounts
-    FROM (
-      SELECT store_id, price_cents, width_bucket(store_id, ${storeIds}::uuid[]) AS position
-      FROM (${currentPrices}) AS prices WHERE ${matchRecommendable()} OFFSET 0
-    ) AS prices
-    WHERE store_id = (${storeIds}::uuid[])[position] HAVING count(*) > 0`,
-  );
-  const listPrices = ({ positions, amounts }) =>
-    positions.map((position, index) => [storeIds[position - 1], amounts[index]]);
-  return new Map(rows.map((row) => [row.listed_id, listPrices(row)]));
-}
-
-/** Lists the cheapest recommendable price in `scope.area` of each of `scope.productIds` that has one. */
-export async function listCheapestAreaPrices(database, scope) {
-  const near = scope.area.center;
-  const rows = await queryEachProduct(database, scope, (currentPrices) =>
-    selectCheapestPrice(currentPrices, near),
-  );
-  return rows.map((row) => mapPriceRow(row, { viewerId: scope.viewerId, near }));
 }

@@ -2,6 +2,7 @@ import sql from "sql-template-tag";
 import { IS_LISTED, mapProductRow, selectProductColumns } from "./productFragments.js";
 import { REFERENCE_COLUMNS, mapReferenceRow } from "./referenceRepository.js";
 import { includeIf, inlineInteger } from "./sqlFragments.js";
+import { matchKnownPrefixes } from "./vocabularyRepository.js";
 
 // The tiers and the key format are defined in the search migration.
 const PRICED_TIERS = ["0", "1", "2", "3"];
@@ -54,7 +55,10 @@ export async function searchByWords(database, source, { text, categoryId, after,
   const limit = inlineInteger(rowCount);
 
   const rows = await database.query(sql`
-    WITH search AS MATERIALIZED (SELECT split_words(${text}) AS words)
+    WITH search AS MATERIALIZED (
+      SELECT words, words <> '{}' AND ${matchKnownPrefixes(sql`words`)} AS can_match
+      FROM split_words(${text}) AS words
+    )
     SELECT ${source.selectColumns()}, pass.index AS pass_index, rank, ${idColumn} AS row_id
     FROM unnest(
       ${passes.map(({ tier }) => tier)}::text[], ${passes.map(({ keySuffix }) => keySuffix)}::text[]
@@ -65,7 +69,7 @@ export async function searchByWords(database, source, { text, categoryId, after,
         ${includeIf(
           text,
           () => sql`
-            AND (SELECT words <> '{}' FROM search)
+            AND (SELECT can_match FROM search)
             AND ${keys} @> ARRAY(SELECT pass.tier || unnest(words) || pass.key_suffix FROM search)
             AND (pass.key_suffix = '.' OR NOT search_words @> (SELECT words FROM search))`,
         )}

@@ -2,6 +2,8 @@ import sql from "sql-template-tag";
 import { includeIf, inlineInteger } from "./sqlFragments.js";
 import { STORE_COLUMNS, mapStoreRow, matchArea, selectDistanceTo } from "./storeFragments.js";
 
+const NEARBY_CANDIDATES_PER_ROW = 16;
+
 const STATE_COLUMNS = sql`id, status, created_by AS "createdBy", merged_into AS "mergedInto"`;
 
 /** Callers follow a text match with OFFSET 0, which keeps it on its index whatever the sort order. */
@@ -49,33 +51,36 @@ export async function findStore(database, storeId) {
   return store;
 }
 
+/** Orders the rows of `candidates`, which have their distance as `sort_value`. */
+async function listByDistance(database, candidates, { near, rowCount }) {
+  const rows = await database.query(sql`
+    SELECT ${STORE_COLUMNS}, sort_value FROM (${candidates}) AS stores
+    ORDER BY sort_value, store_id LIMIT ${inlineInteger(rowCount)}`);
+  return rows.map((row) => mapPageRow(row, near));
+}
+
 /** Common text, such as "via", fills its page from the nearest stores. Rare text uses its own index. */
-export async function listNearestStores(database, { near, text, after, rowCount }) {
+export async function listNearestStores(database, page) {
+  const { near, text, after, rowCount } = page;
   const distance = selectDistanceTo(near);
+  const selectStores = (condition) => sql`
+    SELECT *, ${distance} AS sort_value FROM stores WHERE ${condition}
+    ${includeIf(after, () => sql`AND (${distance}, id) > (${after.value}, ${after.id})`)}`;
+  // The index orders by distance alone, so ties are fetched whole and ordered by id afterwards.
+  const selectNearest = (stores, count) =>
+    sql`${stores} ORDER BY sort_value FETCH FIRST ${inlineInteger(count)} ROWS WITH TIES`;
 
-  async function listMatches({ candidateCondition, candidateLimit, condition }) {
-    const rows = await database.query(sql`
-      SELECT ${STORE_COLUMNS}, sort_value FROM (
-        SELECT *, ${distance} AS sort_value FROM stores WHERE ${candidateCondition}
-        ${includeIf(after, () => sql`AND (${distance}, id) > (${after.value}, ${after.id})`)}
-        ${candidateLimit}
-      ) AS stores
-      ${includeIf(condition, () => sql`WHERE ${condition}`)}
-      ORDER BY sort_value, store_id LIMIT ${inlineInteger(rowCount)}`);
-    return rows.map((row) => mapPageRow(row, near));
-  }
+  const activeStores = selectStores(matchActiveStores());
+  if (!text) return listByDistance(database, selectNearest(activeStores, rowCount), page);
 
-  const nearestMatches = await listMatches({
-    candidateCondition: matchActiveStores(),
-    // The index orders by distance alone, so ties are fetched whole and ordered by id afterwards.
-    candidateLimit: sql`ORDER BY sort_value FETCH FIRST ${inlineInteger(text ? 4 * rowCount : rowCount)} ROWS WITH TIES`,
-    condition: text && matchActiveStores(text),
-  });
-  if (!text || nearestMatches.length === rowCount) return nearestMatches;
-  return listMatches({
-    candidateCondition: matchActiveStores(text),
-    candidateLimit: sql`OFFSET 0`,
-  });
+  // LIKE tests the same prefixes as the index, and much faster than building a row's keys.
+  const nearbyMatches = sql`
+    SELECT * FROM (${selectNearest(activeStores, NEARBY_CANDIDATES_PER_ROW * rowCount)}) AS nearby
+    WHERE ' ' || array_to_string(search_words, ' ')
+      LIKE ALL (ARRAY(SELECT '% ' || unnest(split_words(${text})) || '%'))`;
+  const rows = await listByDistance(database, selectNearest(nearbyMatches, rowCount), page);
+  if (rows.length === rowCount) return rows;
+  return listByDistance(database, sql`${selectStores(matchActiveStores(text))} OFFSET 0`, page);
 }
 
 export async function listStoresByName(database, { text, after, rowCount }) {
@@ -95,20 +100,6 @@ export async function listStoresInArea(database, area) {
     SELECT ${STORE_COLUMNS} FROM stores WHERE ${matchArea(area)}
     ORDER BY ${selectDistanceTo(area.center)}, id`);
   return rows.map((row) => mapStoreRow(row, area.center));
-}
-
-/** Lists those of the largest chains that match `text`, each in its most common spelling. */
-export async function listChains(database, { text, rowCount }) {
-  const rows = await database.query(sql`
-    SELECT (array_agg(chain ORDER BY store_count DESC, chain))[1] AS name
-    FROM (
-      SELECT chain, count(*) AS store_count FROM stores WHERE status = 'active'
-      GROUP BY chain ORDER BY store_count DESC LIMIT 200
-    ) AS spellings
-    WHERE list_search_keys('', list_search_words(chain)) @> (SELECT split_words(${text}))
-    GROUP BY split_words(chain)
-    ORDER BY sum(store_count) DESC, name LIMIT ${inlineInteger(rowCount)}`);
-  return rows.map(({ name }) => name);
 }
 
 export async function insertStore(database, store) {

@@ -1,5 +1,13 @@
 import sql from "sql-template-tag";
 
+/** A condition: each of `words` starts a word of the catalog. It costs far less than a failed search. */
+export function matchKnownPrefixes(words) {
+  return sql`NOT EXISTS (
+    SELECT FROM unnest(${words}) AS prefix
+    WHERE (SELECT starts_with(min(word), prefix) FROM vocabulary WHERE word >= prefix) IS NOT TRUE
+  )`;
+}
+
 /** @returns {Promise<Map<string, number>>} the use count of each of `words` that the catalog has */
 export async function findUseCounts(database, words) {
   const rows = await database.query(sql`

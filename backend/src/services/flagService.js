@@ -20,8 +20,9 @@ const TARGET_LOCKS = {
       });
     }
     const isFlaggable = report.status === "active" || report.status === "flagged";
-    if (!isFlaggable || !(await hasActiveProductAndStore(transaction, report)))
+    if (!isFlaggable || !(await hasActiveProductAndStore(transaction, report))) {
       throwPriceNotFound();
+    }
     return report;
   },
 

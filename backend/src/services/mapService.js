@@ -1,22 +1,25 @@
-import { groupPoints, summarizePoints } from "@cartellino/domain/mapGrid";
-import { listCurrentAmounts, loadStorePoints } from "../repositories/mapRepository.js";
-import { listPricesByIds } from "../repositories/priceRepository.js";
+import { groupPoints, selectTilePoints, summarizePoints } from "@cartellino/domain/mapGrid";
+import {
+  listCurrentAmounts,
+  listCurrentPrices,
+  loadStorePoints,
+} from "../repositories/mapRepository.js";
 import { listStoresByIds } from "../repositories/storeRepository.js";
 import { resolvePriceScope } from "./priceQueryService.js";
 
 function buildMarker(group) {
-  const [{ id, lat, lng }] = group;
-  if (group.length === 1) return { id, lat, lng, storeCount: 1 };
-  return { id: `group:${id}`, storeCount: group.length, ...summarizePoints(group) };
+  const [{ id }] = group;
+  const { lat, lng, count, bounds } = summarizePoints(group);
+  if (count === 1) return { id, lat, lng, storeCount: 1 };
+  return { id: `group:${id}`, lat, lng, storeCount: count, bounds };
 }
 
 async function listStoreMarkers({ database }, bounds) {
-  const groups = groupPoints((await loadStorePoints(database)).points, bounds);
-  const singleIds = groups.filter((group) => group.length === 1).map(([{ id }]) => id);
+  const { tiles } = await loadStorePoints(database);
+  const markers = groupPoints(selectTilePoints(tiles, bounds), bounds).map(buildMarker);
+  const singleIds = markers.filter(({ storeCount }) => storeCount === 1).map(({ id }) => id);
   const stores = await listStoresByIds(database, singleIds);
-  return groups
-    .map(buildMarker)
-    .map((marker) => ({ ...marker, store: stores.find(({ id }) => id === marker.id) }));
+  return markers.map((marker) => ({ ...marker, store: stores.find(({ id }) => id === marker.id) }));
 }
 
 function findCheapestPoint(group) {
@@ -25,28 +28,29 @@ function findCheapestPoint(group) {
   );
 }
 
-async function listPriceMarkers(context, bounds, productId) {
-  const { database } = context;
-  const scope = await resolvePriceScope(context, productId);
-  const [amounts, { pointsById }] = await Promise.all([
+async function listPricePoints(database, scope) {
+  const [{ storeIds, amounts }, { pointsById }] = await Promise.all([
     listCurrentAmounts(database, scope),
     loadStorePoints(database),
   ]);
   // A store can be created or hidden between the two reads.
-  const points = amounts
-    .filter(({ storeId }) => pointsById.has(storeId))
-    .map(({ id: priceId, storeId, priceCents }) => {
-      const { id, lat, lng } = pointsById.get(storeId);
-      return { id, lat, lng, priceId, priceCents };
-    });
+  return storeIds
+    .map((storeId, index) => {
+      const store = pointsById.get(storeId);
+      return store && { id: store.id, lat: store.lat, lng: store.lng, priceCents: amounts[index] };
+    })
+    .filter(Boolean);
+}
 
-  const groups = groupPoints(points, bounds);
-  const priceIds = groups.map((group) => findCheapestPoint(group).priceId);
-  const prices = await listPricesByIds(database, priceIds, scope.viewerId);
-  return groups.map((group, index) => ({
-    ...buildMarker(group),
-    price: prices.find(({ id }) => id === priceIds[index]),
-  }));
+async function listPriceMarkers(context, bounds, productId) {
+  const { database } = context;
+  const scope = await resolvePriceScope(context, productId);
+  const groups = groupPoints(await listPricePoints(database, scope), bounds);
+  const markersByStoreId = new Map(
+    groups.map((group) => [findCheapestPoint(group).id, buildMarker(group)]),
+  );
+  const prices = await listCurrentPrices(database, scope, [...markersByStoreId.keys()]);
+  return prices.map((price) => ({ ...markersByStoreId.get(price.store.id), price }));
 }
 
 export async function listMarkers(context, { bounds, productId }) {

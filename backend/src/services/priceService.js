@@ -44,8 +44,9 @@ async function insertPrice(transaction, user, input) {
     return reportRepository.insertReport(transaction, { ...report, status: "superseded" });
   }
 
-  if (activeReport)
+  if (activeReport) {
     await reportRepository.updateReportStatus(transaction, activeReport.id, "superseded");
+  }
   const price = await reportRepository.insertReport(transaction, { ...report, status: "active" });
   await refreshPriceStatistics(transaction, [product.id]);
   await publishEvents(transaction, [
@@ -75,8 +76,9 @@ export async function createPrice({ database, user }, input) {
 export function withdrawPrice({ database, user }, priceId) {
   return database.runInTransaction(async (transaction) => {
     const report = await lockReport(transaction, user, priceId);
-    if (report.userId !== user.id)
+    if (report.userId !== user.id) {
       throw new ApiError("forbidden", "Only its author may withdraw a price");
+    }
     if (report.status === "withdrawn") return;
     await changeReportStatus(transaction, report, "withdrawn");
     await resolveFlags(transaction, { targetType: "price", targetId: report.id });

@@ -75,7 +75,7 @@ export function updateProduct({ database, user }, productId, input) {
     if (edited.updatedAt < state.updatedAt) return isDeleted ? throwProductNotFound() : stored;
 
     const changedFields = isDeleted ? PRODUCT_FIELDS : listChangedFields(stored, edited);
-    // An edit that changes nothing must not let a stranger advance a public product's updatedAt.
+    // An edit that changes nothing must not let another user advance a public product's updatedAt.
     if (changedFields.length === 0 && state.visibility === "public") return stored;
     await assertChangesAllowed(transaction, user, { ...state, ...stored }, changedFields);
     await assertReferencesValid(transaction, user, edited, changedFields);
@@ -90,8 +90,9 @@ export function updateProduct({ database, user }, productId, input) {
 export function deleteProduct({ database, user }, productId, query) {
   return database.runInTransaction(async (transaction) => {
     const state = await lockVisibleProduct(transaction, user, productId, { includeDeleted: true });
-    if (state.visibility === "public")
+    if (state.visibility === "public") {
       throw new ApiError("forbidden", "A public product cannot be deleted");
+    }
     const updatedAt = clampToNow(query.updatedAt);
     if (updatedAt < state.updatedAt) return;
     await productRepository.markProductDeleted(transaction, { productId: state.id, updatedAt });

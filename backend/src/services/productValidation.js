@@ -35,22 +35,22 @@ export async function assertChangesAllowed(database, user, product, changedField
   throw new ApiError("forbidden", `Only the creator or a moderator may change ${field}`, { field });
 }
 
-/** A public product clashes with a public one, and a personal product with its owner's other ones. */
+/** A public product conflicts with a public one, and a personal product with its owner's other ones. */
 async function assertBarcodeAvailable(transaction, user, { id, barcode, visibility }) {
   await productRepository.lockProductKey(transaction, barcode);
   const holders = await productRepository.listBarcodeHolders(transaction, {
     barcode,
     viewerId: user.id,
   });
-  const clash = holders.find(
+  const conflict = holders.find(
     ({ product }) => product.visibility === visibility && product.id !== id,
   );
   const isMergedBarcode =
     visibility === "public" && holders.some(({ product }) => product.barcode !== barcode);
-  if (clash || isMergedBarcode) {
+  if (conflict || isMergedBarcode) {
     throw new ApiError("barcode_taken", `Another product has the barcode ${barcode}`, {
       field: "barcode",
-      details: clash && !clash.isHidden ? { product: clash.product } : undefined,
+      details: conflict && !conflict.isHidden ? { product: conflict.product } : undefined,
     });
   }
 }

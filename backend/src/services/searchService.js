@@ -16,6 +16,7 @@ const { PRODUCT_SOURCE, REFERENCE_SOURCE } = searchRepository;
 const FEW_RESULTS_COUNT = 10;
 const RARE_MATCH_COUNT = 4;
 const REFERENCE_COUNT = 10;
+const PARALLEL_CORRECTION_COUNT = 3;
 // The catalog has typos of its own, so text that has matches can still be one.
 const MATCHED_WORD_USE_RATIO = 20;
 
@@ -71,12 +72,20 @@ async function findCorrectedPage(database, search, typedPage) {
   const repeatsRows = (text) =>
     typedPage.rows.length > 0 && normalizeText(search.text).startsWith(text);
 
-  for (const text of corrections.filter((correction) => !repeatsRows(correction))) {
+  async function searchCorrection(text) {
     const page = await findFirstPage(database, { ...search, text });
     const references = hasPrefixMatches ? typedPage.references : page.references;
-    if (page.rows.length > 0 || (!hasPrefixMatches && references.length > 0)) {
-      return { rows: [...typedPage.rows, ...page.rows], references, correctedQuery: text };
-    }
+    const hasResults = page.rows.length > 0 || (!hasPrefixMatches && references.length > 0);
+    return (
+      hasResults && { rows: [...typedPage.rows, ...page.rows], references, correctedQuery: text }
+    );
+  }
+
+  const texts = corrections.filter((correction) => !repeatsRows(correction));
+  for (let start = 0; start < texts.length; start += PARALLEL_CORRECTION_COUNT) {
+    const batch = texts.slice(start, start + PARALLEL_CORRECTION_COUNT);
+    const correctedPage = (await Promise.all(batch.map(searchCorrection))).find(Boolean);
+    if (correctedPage) return correctedPage;
   }
   return typedPage;
 }

@@ -2,8 +2,8 @@ import { clampToNow } from "@cartellino/domain/clock";
 import { MAX_SHOPPING_LIST_ITEMS } from "@cartellino/domain/limits";
 import { compareShoppingList } from "@cartellino/domain/listComparison";
 import { ApiError } from "../errors/apiError.js";
+import { listAreaAmounts } from "../repositories/areaPriceRepository.js";
 import { publishEvents } from "../repositories/eventRepository.js";
-import { listAreaPrices } from "../repositories/priceRepository.js";
 import * as shoppingListRepository from "../repositories/shoppingListRepository.js";
 import { listStoresInArea } from "../repositories/storeRepository.js";
 import { buildSinglePage } from "../utils/pagination.js";
@@ -54,10 +54,10 @@ export async function compareStores({ database, user }, { area }) {
     listStoresInArea(database, area),
   ]);
   const scope = { productIds: items.map(({ productId }) => productId), viewerId: user.id, area };
-  const pricesByProductId = await listAreaPrices(database, scope, stores);
+  const amountsByProductId = await listAreaAmounts(database, scope, stores);
   const pricedItems = items.map((item) => ({
     ...item,
-    prices: pricesByProductId.get(item.productId) ?? [],
+    amounts: amountsByProductId.get(item.productId),
   }));
   return compareShoppingList(pricedItems, stores);
 }

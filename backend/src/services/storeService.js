@@ -1,5 +1,6 @@
 import { normalizeText } from "@cartellino/domain/text";
 import { ApiError } from "../errors/apiError.js";
+import { loadChains } from "../repositories/chainRepository.js";
 import * as storeRepository from "../repositories/storeRepository.js";
 import {
   NUMBER_SORT_KEY,
@@ -41,9 +42,11 @@ export async function listStores({ database }, { near, q, cursor, limit }) {
 }
 
 export async function listChains({ database }, { q }) {
-  return buildSinglePage(
-    await storeRepository.listChains(database, { text: q, rowCount: CHAIN_SUGGESTION_COUNT }),
+  const prefixes = normalizeText(q).split(" ");
+  const matches = (await loadChains(database)).filter(({ words }) =>
+    prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))),
   );
+  return buildSinglePage(matches.slice(0, CHAIN_SUGGESTION_COUNT).map(({ name }) => name));
 }
 
 export function isSameChain(first, second) {

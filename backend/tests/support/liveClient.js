@@ -28,7 +28,8 @@ export async function openSocket({ url = server.url, token, ...socketOptions } =
 export async function followTopic(topic, options) {
   const client = await openSocket(options);
   const reply = await client.subscribe(topic);
-  if (reply.type !== "subscribed")
+  if (reply.type !== "subscribed") {
     throw new Error(`Subscription to ${topic} failed with ${reply.code}`);
+  }
   return client;
 }

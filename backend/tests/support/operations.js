@@ -87,9 +87,11 @@ export function sendOperation(client, { operationId, method, path, parameters },
   const request = client[method](
     `${path.replace(/{(\w+)}/, (_match, name) => encodeValue(name))}?${query.join("&")}`,
   );
-  if (operationId === "uploadPhoto" && Buffer.isBuffer(body?.photo))
+  if (operationId === "uploadPhoto" && Buffer.isBuffer(body?.photo)) {
     return request.attach("photo", body.photo, "photo.jpg");
-  if (operationId === "relayAuthCallback")
+  }
+  if (operationId === "relayAuthCallback") {
     return request.type("form").send(String(new URLSearchParams({ ...body })));
+  }
   return body === undefined ? request : request.type("json").send(JSON.stringify(body));
 }
