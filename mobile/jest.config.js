@@ -40,4 +40,6 @@ module.exports = {
   projects: ["ios", "android"].map(createProject),
   testTimeout: 120_000,
   maxWorkers: "100%",
+  // A worker's heap grows with each test file. At 2 GB it can take longer to exit than Jest's 500 ms.
+  workerIdleMemoryLimit: "600MB",
 };
