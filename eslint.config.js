@@ -65,6 +65,7 @@ export default defineConfig([
   { files: ["e2e/**"], languageOptions: { globals: globals.browser } },
   {
     rules: {
+      curly: ["error", "multi-line", "consistent"],
       eqeqeq: "error",
       "prefer-const": "error",
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],

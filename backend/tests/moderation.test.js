@@ -168,7 +168,7 @@ test("a restored product returns to every list", async () => {
   assert.deepEqual(await countItems(), [1, 1, 1, 1, 1]);
 });
 
-test("the barcode of a hidden product cannot be reused, and the clash shows no data", async () => {
+test("the barcode of a hidden product cannot be reused, and the conflict shows no data", async () => {
   const { user, product } = await createPricedProduct();
   await hideTarget("product", product);
 

@@ -129,7 +129,7 @@ test("a product that is made public can be searched", async () => {
   ]);
 });
 
-test("a product with a clashing barcode cannot be made public", async () => {
+test("a product with a conflicting barcode cannot be made public", async () => {
   const product = await createPersonalProduct({ barcode: generateBarcode() });
   await createProduct(await signIn(), { barcode: product.barcode });
 

@@ -45,7 +45,7 @@ test("a barcode with a wrong check digit is refused", async () => {
   );
 });
 
-test("the 13-digit form of a UPC-A code clashes with it and offers the existing product", async () => {
+test("the 13-digit form of a UPC-A code conflicts with it and offers the existing product", async () => {
   const product = await createProduct(user, { barcode: "884912129741" });
 
   const response = await user

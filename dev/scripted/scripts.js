@@ -89,6 +89,11 @@ const STORE_TOTAL = {
   estimatedItemCount: 1,
 };
 
+const DEVICES = [
+  { id: "phone", platform: "ios", name: "iPhone 15 Pro Max", isCurrent: true },
+  { id: "tablet", platform: "android", name: "Samsung Galaxy Tab S9 Ultra 5G", isCurrent: false },
+].map((device) => ({ ...device, lastSeenAt: new Date().toISOString() }));
+
 const OWN_PRICE = {
   price: { ...PRICE, localId: "scripted" },
   product: PRODUCT,
@@ -134,6 +139,7 @@ export const LONGEST_RESPONSES = {
       dailyMedians: [{ day: PRICE.observedOn, medianCents: 999_999 }],
     },
   },
+  "GET /me/devices": buildList(DEVICES),
   "GET /favourites": buildList([PRODUCT]),
   "GET /me/prices": buildList([OWN_PRICE]),
   "GET /moderation/flags": buildList([FLAGGED_PRICE], { openCount: 1 }),

@@ -1,4 +1,8 @@
-import { REFUSED_PRICE_SCRIPT } from "../../dev/scripted/scripts.js";
+import {
+  LONGEST_RESPONSES,
+  REFUSED_PRICE_SCRIPT,
+  buildScript,
+} from "../../dev/scripted/scripts.js";
 import {
   buildDemoPath,
   openFromProfile,
@@ -115,10 +119,14 @@ defineScene("my-prices-correction", { signIn: "google", hasKeyboard: true }, asy
   return phone.findText(phone.t("priceSheet.previewHint"));
 });
 
-defineScene("devices", { signIn: "google" }, async (phone) => {
-  await openFromProfile(phone, "devices.title");
-  return phone.findText(phone.t("devices.current"));
-});
+defineScene(
+  "devices",
+  { signIn: "google", script: buildScript("empty", LONGEST_RESPONSES) },
+  async (phone) => {
+    await openFromProfile(phone, "devices.title");
+    return phone.findText(phone.t("devices.current"));
+  },
+);
 
 defineScene("credits", {}, async (phone) => {
   await openFromProfile(phone, "credits.title");

@@ -38,6 +38,14 @@ defineScene("product-form-errors", { hasKeyboard: true }, async (phone) => {
   return phone.findText(phone.t("form.required"));
 });
 
+defineScene("product-form-missing-choices", {}, async (phone) => {
+  await phone.typeBarcode(UNKNOWN_BARCODE);
+  await phone.fillField(phone.t("productForm.quantity"), "250");
+  await phone.fillField(phone.t("productForm.name"), "Taralli");
+  await phone.tap(phone.t("productForm.save"));
+  return phone.findText(phone.t("productForm.categoryRequired"));
+});
+
 defineScene("product-form-scale-label", {}, async (phone) => {
   await phone.typeBarcode("2123456003499");
   await phone.findText(phone.t("productForm.personalOn")).scrollIntoViewIfNeeded();
@@ -78,13 +86,13 @@ defineScene("product-form-subcategory", {}, async (phone) => {
   return phone.findRole("radio", phone.t("productForm.otherSubcategory"));
 });
 
-defineScene("product-form-barcode-clash", { signIn: "apple" }, async (phone) => {
+defineScene("product-form-barcode-conflict", { signIn: "apple" }, async (phone) => {
   await openProduct(phone, "Mozzarella");
   await phone.tap(phone.t("product.menu"));
   await phone.tapText(phone.t("productForm.editTitle"));
   await phone.fillField(phone.t("productForm.barcode"), "8001234567897");
   await phone.tap(phone.t("productForm.save"));
-  return phone.findText(phone.t("productForm.clash.title"));
+  return phone.findText(phone.t("productForm.conflict.title"));
 });
 
 defineScene("product-photo-failed", { signIn: "apple" }, async (phone) => {

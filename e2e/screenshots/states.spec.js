@@ -74,7 +74,9 @@ for (const [screenName, { options, openScreen, emptyKey }] of Object.entries(SCR
   defineState("offline", buildScript("slow", PRODUCT_RESPONSES), async (phone) => {
     await findLoadingMarker(phone).waitFor();
     await phone.setOffline(true);
-    return phone.findText(phone.t("states.offline.title"));
+    return phone.findText(
+      phone.t(screenName === "map" ? "states.offlineBanner.zero" : "states.offline.title"),
+    );
   });
   // The list of devices always holds the current one.
   if (!emptyKey) continue;

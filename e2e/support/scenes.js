@@ -1,6 +1,7 @@
 import path from "node:path";
 import { expect } from "@playwright/test";
 import { test } from "./fixtures.js";
+import { listInaccessibleControls, reserveKeyboardSpace, scaleText } from "./pageScripts.js";
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../output/screenshots");
 const SETTLE_DELAY_MS = 700;
@@ -20,36 +21,6 @@ const PROFILES = {
   },
   "italian-large-text": { language: "it", fontScale: 1.5 },
 };
-
-/** A browser has no font scale, so this enlarges what a phone would: all text but icons, tabs and pins. */
-function scaleText(fontScale) {
-  const elements = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input")].filter(
-    (element) => !element.closest("[role=tablist], [aria-hidden=true], [style*=max-content]"),
-  );
-  const styles = elements.map((element) =>
-    ["fontSize", "lineHeight"].map((name) => parseFloat(getComputedStyle(element)[name])),
-  );
-  elements.forEach((element, index) => {
-    const [fontSize, lineHeight] = styles[index];
-    // The amount field, which is the only text this large, does not scale.
-    if (fontSize > 36) return;
-    Object.assign(element.style, {
-      fontSize: `${fontSize * fontScale}px`,
-      lineHeight: `${lineHeight * fontScale}px`,
-    });
-  });
-}
-
-/** A browser shows no keyboard, so this takes its height from the app. */
-function reserveKeyboardSpace(height) {
-  Object.assign(document.querySelector("#root").style, {
-    height: `calc(100% - ${height}px)`,
-    overflow: "clip",
-  });
-  document.body.style.background = "#d2d5dd";
-  if (!document.activeElement.closest("[aria-modal]"))
-    document.activeElement.scrollIntoView({ block: "center" });
-}
 
 /**
  * Defines the screenshot `name` in every profile. `arrange` brings the phone to the state, and returns
@@ -73,6 +44,7 @@ export function defineScene(name, { signIn, hasKeyboard, ...phoneOptions }, arra
       await phone.page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, profileName, `${name}.png`),
       });
+      expect(await phone.page.evaluate(listInaccessibleControls)).toEqual([]);
     });
   }
 }

@@ -69,31 +69,51 @@ test("an open price sheet says so when its store is hidden", async () => {
   await expectText("This store was removed.");
 });
 
-test("an open product becomes its survivor after a merge, and stays live", async () => {
-  const { contributor, product, pam } = await startScenario();
-  const survivor = await postProduct(contributor, { name: "Spaghetti n. 5" });
-  await openProduct(product);
+async function mergeOpenProduct() {
+  const scenario = await startScenario();
+  const survivor = await postProduct(scenario.contributor, { name: "Spaghetti n. 5" });
+  await openProduct(scenario.product);
+  await moderateAsOtherUser("product", scenario.product, "merge", { mergedInto: survivor.id });
+  return { ...scenario, survivor };
+}
 
-  await moderateAsOtherUser("product", product, "merge", { mergedInto: survivor.id });
+test("an open product becomes its survivor after a merge", async () => {
+  const { survivor } = await mergeOpenProduct();
 
   await expectText(survivor.barcode);
+});
+
+test("an open product gets the live prices of its survivor after a merge", async () => {
+  const { contributor, survivor, pam } = await mergeOpenProduct();
+  await expectText(survivor.barcode);
+
   await postPrice(contributor, { product: survivor, store: pam, priceCents: 137 });
+
   await expectText("Latest: Pam");
 });
 
-test("Hide moves a product to the hidden list, where Restore brings it back", async () => {
-  const { contributor, product } = await openQueueWithProduct("Rigatoni");
-  const findProducts = async () =>
-    (await contributor.send("GET", `/products?barcode=${product.barcode}`)).items.length;
+async function countBarcodeMatches({ contributor, product }) {
+  return (await contributor.send("GET", `/products?barcode=${product.barcode}`)).items.length;
+}
+
+test("Hide takes a product out of the catalog", async () => {
+  const scenario = await openQueueWithProduct("Rigatoni");
   await expectText("Rigatoni");
 
   await tap("Hide");
-  await waitForValue(findProducts, 0);
 
+  await waitForValue(() => countBarcodeMatches(scenario), 0);
+});
+
+test("Restore in the hidden list returns a product to the catalog", async () => {
+  const scenario = await openQueueWithProduct("Paccheri");
+  await moderateAsOtherUser("product", scenario.product, "hide");
   await tap("Hidden", "radio");
   await expectText(/^Hidden by/);
+
   fireEvent.press(screen.getAllByRole("button", { name: "Restore" })[0]);
-  await waitForValue(findProducts, 1);
+
+  await waitForValue(() => countBarcodeMatches(scenario), 1);
 });
 
 test("Merge suggests the duplicate and merges it after confirmation", async () => {

@@ -2,14 +2,22 @@ import { generatePosition, postPrice, postProduct, postStore } from "./support/b
 import { expectText, moveMapTo, openProduct, tap } from "./support/interactions";
 import { startScenario } from "./support/scenario";
 
-test("Product detail says where it is cheaper nearby, and ignores a stale promo", async () => {
+test("Product detail says where it is cheaper nearby", async () => {
+  const { product } = await startScenario();
+
+  await openProduct(product);
+
+  await expectText("€1.00 less at Lidl");
+  await expectText(/800\sm away · seen 3 days ago/);
+});
+
+test("a stale promo is not recommended nearby", async () => {
   const { contributor, product, pam } = await startScenario();
   await postPrice(contributor, { product, store: pam, priceCents: 69, isPromo: true, ageDays: 30 });
 
   await openProduct(product);
 
   await expectText("€1.00 less at Lidl");
-  await expectText(/800\sm away · seen 3 days ago/);
 });
 
 test("Near me leaves a distant store out of the bar", async () => {

@@ -114,17 +114,26 @@ test("with hanging requests, three saves survive a restart and are each sent onc
   await waitForValue(async () => (await user.send("GET", "/me")).priceCount, 3);
 });
 
-test("a refused price shows as Not sent with its reason, and can be discarded", async () => {
+async function showRefusedPrice() {
   const scenario = await startScenario();
   await queuePriceOffline(scenario);
   await moderateAsOtherUser("store", scenario.pam, "hide");
-
   scenario.phone.setOnline(true);
   await tap("View");
+}
+
+test("a refused price shows as Not sent with its reason", async () => {
+  await showRefusedPrice();
 
   await expectText("Not sent · Pam");
   await expectText("This store was removed.");
+});
+
+test("a refused price can be discarded", async () => {
+  await showRefusedPrice();
+
   await tap("Discard");
+
   await expectText("No prices yet");
 });
 

@@ -95,17 +95,26 @@ test("one refused entry does not block the others", async () => {
   expect(await listStoredCents()).toEqual([101, 103]);
 });
 
-test("an entry is Not sent after 10 attempts, and a retry sends it", async () => {
-  const { outbox, proxy, buildEntry, getEntries, listStoredCents } = await startOutbox();
+test("an entry is Not sent after 10 attempts", async () => {
+  const { outbox, proxy, buildEntry, getEntries } = await startOutbox();
   injectFaults(proxy, Array(10).fill(503));
-  const entry = buildEntry(129);
 
-  await outbox.addEntry(entry);
+  await outbox.addEntry(buildEntry(129));
+
   await waitFor(() =>
     expect(getEntries()).toMatchObject([{ attempts: 10, errorCode: "network_error" }]),
   );
+});
+
+test("a retry sends an entry that is Not sent", async () => {
+  const { outbox, proxy, buildEntry, getEntries, listStoredCents } = await startOutbox();
+  injectFaults(proxy, Array(10).fill(503));
+  const entry = buildEntry(129);
+  await outbox.addEntry(entry);
+  await waitForValue(() => getEntries()[0].errorCode, "network_error");
 
   await outbox.retryEntry(entry.id);
+
   await waitForValue(listStoredCents, [129]);
 });
 
@@ -185,8 +194,9 @@ test("200 prices through timeouts, dropped responses, 5xx answers and restarts a
 
   for (const priceCents of amounts) {
     await harness.outbox.addEntry(harness.buildEntry(priceCents, { ageDays: priceCents }));
-    if (restartDelaysMs[priceCents] < 50)
+    if (restartDelaysMs[priceCents] < 50) {
       await delay(restartDelaysMs[priceCents]).then(harness.restart);
+    }
   }
   await waitFor(() => expect(harness.getEntries().length).toBe(0), { timeout: 90_000 });
 

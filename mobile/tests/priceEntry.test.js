@@ -8,7 +8,6 @@ import {
 } from "./support/backend";
 import {
   expectText,
-  openTab,
   scanAndTypePrice,
   scanBarcode,
   tap,
@@ -126,15 +125,27 @@ test("the remembered store is not preselected 3 km away", async () => {
   await expectText("Where did you see this price?");
 });
 
-test("without a location, a searched store is remembered for the visit but not the next day", async () => {
+async function pickStoreWithoutLocation(name) {
   const { phone, contributor } = await startScenario({ position: undefined });
-  await postStore(contributor, "Tigros", generatePosition(), 0);
+  await postStore(contributor, name, generatePosition(), 0);
   await tap("Choose a store");
-  await typeText("Chain, street or town", "tigros parma");
-  await tap(/^Tigros/);
-  await expectText("Tigros · Via Roma 1");
+  await typeText("Chain, street or town", `${name} parma`);
+  await tap(new RegExp(`^${name}`));
+  return phone;
+}
 
+test("without a location, a searched store is remembered after a restart", async () => {
+  const phone = await pickStoreWithoutLocation("Tigros");
+
+  await phone.restart();
+
+  await expectText("Tigros · Via Roma 1");
+});
+
+test("without a location, a searched store is not remembered the next day", async () => {
+  const phone = await pickStoreWithoutLocation("Bennet");
   const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 86_400_000);
+
   await phone.restart();
 
   await expectText("Choose a store");
@@ -152,37 +163,4 @@ test("a price that the phone cannot store stays in the sheet with a message", as
 
   await expectText(/could not be saved on this phone/);
   expect(screen.getByLabelText("Price in euros")).toHaveDisplayValue("1,29");
-});
-
-async function openOwnPriceMenu() {
-  const scenario = await startScenario();
-  await postPrice(scenario.user, {
-    product: scenario.product,
-    store: scenario.pam,
-    priceCents: 192,
-    ageDays: 2,
-  });
-  await openTab("Profile");
-  await tap("My prices");
-  await tap("Actions for €1.92, Spaghetti");
-  return scenario;
-}
-
-test("My prices corrects a price on its own day", async () => {
-  const { user, product } = await openOwnPriceMenu();
-
-  await tap("Correct price");
-  await typeText("Price in euros", "1,29");
-  await tap("Save");
-
-  await waitForValue(() => listPriceCents(user, product), [200, 129, 100]);
-});
-
-test("My prices withdraws a price", async () => {
-  const { user, product } = await openOwnPriceMenu();
-
-  await tap("Withdraw price");
-  await tap("Withdraw");
-
-  await waitForValue(() => listPriceCents(user, product), [200, 100]);
 });

@@ -50,8 +50,9 @@ test.each([
 test("an oversized cache keeps the account's data and the newest products within Android's limit", async () => {
   const { queryClient, storedBytes } = await restartWithCache((client) => {
     client.setQueryData(queryKeys.listItems, [], { updatedAt: 1 });
-    for (let index = 2; index <= 300; index += 1)
+    for (let index = 2; index <= 300; index += 1) {
       client.setQueryData(["products", index], "x".repeat(10_000), { updatedAt: index });
+    }
   });
 
   expect(storedBytes).toBeLessThan(1_100_000);

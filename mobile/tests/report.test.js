@@ -13,13 +13,20 @@ async function openReport(pamPrice) {
   await tap("Price report");
 }
 
-test("the report sorts its stores by price, then by distance", async () => {
+const listStoreNames = () => listRowTexts(/^(Pam|Lidl|Conad)$/);
+
+test("the report lists the cheapest store first", async () => {
   await openReport();
-  await waitForValue(() => listRowTexts(/^(Pam|Lidl|Conad)$/), ["Lidl", "Pam", "Conad"]);
+
+  await waitForValue(listStoreNames, ["Lidl", "Pam", "Conad"]);
+});
+
+test("the sort button lists the nearest store first", async () => {
+  await openReport();
 
   await tap("By price");
 
-  await waitForValue(() => listRowTexts(/^(Pam|Lidl|Conad)$/), ["Pam", "Lidl", "Conad"]);
+  await waitForValue(listStoreNames, ["Pam", "Lidl", "Conad"]);
 });
 
 test("in the 365-day report a price older than 90 days is marked and has no verdict colour", async () => {

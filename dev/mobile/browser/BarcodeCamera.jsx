@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   shelf: {
     alignItems: "center",
     justifyContent: "center",
-    paddingBottom: 110,
+    paddingBottom: 86,
     backgroundImage: "radial-gradient(#b5ad98, #3c4144)",
   },
   label: {

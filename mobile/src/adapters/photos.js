@@ -38,8 +38,9 @@ async function convertPickerResult(result) {
 
 async function launchCamera() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-  if (!granted)
+  if (!granted) {
     throw Object.assign(new Error("The camera permission is denied"), { code: "camera_denied" });
+  }
   return ImagePicker.launchCameraAsync(PICKER_OPTIONS);
 }
 

@@ -29,8 +29,9 @@ async function openSystemBrowser(authorizationUrl) {
   try {
     const result = await openAuthSessionAsync(authorizationUrl, RETURN_URL);
     // Android can report a dismissal just before the link of a successful sign-in arrives.
-    if (result.type === "dismiss")
+    if (result.type === "dismiss") {
       await new Promise((resolve) => setTimeout(resolve, LATE_LINK_TIMEOUT_MS));
+    }
     return result.url ?? linkUrl;
   } finally {
     subscription.remove();

@@ -4,16 +4,18 @@ import { useMutation } from "@tanstack/react-query";
 import { isTransientError } from "@/api/httpClient";
 import { fetchProductByBarcode, lookUpBarcode } from "@/api/products";
 import { useServices } from "@/contexts/ServicesContext";
-import { findCachedProduct, useOpenProduct } from "@/hooks/queries/useProducts";
+import { findCachedProduct } from "@/hooks/queries/productCache";
 import { useFeedback } from "@/hooks/state/useFeedback";
+import { useOpenProduct } from "@/hooks/useOpenProduct";
 
 /** Returns the route parameters of Add product for a barcode that is not in the catalog. */
 async function buildProductFormParams(httpClient, barcode) {
   const reference = await lookUpBarcode(httpClient, barcode).catch((error) => {
     if (error.code !== "product_not_found") throw error;
   });
-  if (!reference && isScaleLabel(barcode))
+  if (!reference && isScaleLabel(barcode)) {
     return { draft: { visibility: "personal" }, notice: "scaleLabel" };
+  }
   return { draft: reference ?? { barcode }, notice: reference ? "prefilled" : "unknownBarcode" };
 }
 
@@ -29,9 +31,10 @@ export function useBarcodeResolution({ onUnresolved }) {
 
   async function resolveBarcode(barcode) {
     const cachedProduct = findCachedProduct(queryClient, barcode);
-    // A personal product gives way to a public one, which only the server knows of.
-    if (cachedProduct?.visibility === "public" || !networkStore.getState().isOnline)
+    // A public product takes precedence over a cached personal one, so the server is asked.
+    if (cachedProduct?.visibility === "public" || !networkStore.getState().isOnline) {
       return { product: cachedProduct };
+    }
     try {
       const product = await fetchProductByBarcode(httpClient, barcode);
       return product

@@ -27,8 +27,12 @@ export function usePriceActions() {
   /** @returns {Promise<boolean>} whether the price is stored on the phone */
   async function savePrice(payload, { medianCents }) {
     const { product, priceCents } = payload;
-    if (isOutlierPrice(priceCents, medianCents) && !(await confirmOutlier(priceCents, medianCents)))
+    if (
+      isOutlierPrice(priceCents, medianCents) &&
+      !(await confirmOutlier(priceCents, medianCents))
+    ) {
       return false;
+    }
     const entry = { id: randomUUID(), type: "price", payload };
     const replacedEntry = await outbox.addEntry(entry);
     playSuccessHaptic();
@@ -50,8 +54,9 @@ export function usePriceActions() {
         ...t("prices.withdrawal"),
         isDestructive: true,
       }))
-    )
+    ) {
       return;
+    }
     outbox
       .addEntry({ id: `withdraw:${price.id}`, type: "withdrawal", payload: { price } })
       .then(() => showSnackbar(t("prices.withdrawn")), showError);

@@ -12,6 +12,7 @@ import { SnackbarHost } from "@/components/overlay/SnackbarHost";
 import { useServices } from "@/contexts/ServicesContext";
 import { useOfflineMirror } from "@/hooks/queries/useOfflineMirror";
 import { useSession } from "@/hooks/state/useSession";
+import { useGlobalTopics } from "@/hooks/useGlobalTopics";
 import { RootNavigator } from "@/navigation/RootNavigator";
 
 const LINKING = {
@@ -27,6 +28,7 @@ function AppEffects() {
   const { historyStore } = useServices();
   const { isExpired } = useSession();
   useOfflineMirror();
+  useGlobalTopics();
 
   useEffect(() => {
     if (isExpired) navigation.navigate("SignIn", { reason: "expired" });

@@ -2,7 +2,7 @@ import { createStore } from "zustand";
 import { getRecordKey } from "@/outbox/entries";
 import { readEntries, writeEntries } from "@/outbox/outboxStorage";
 
-const UNTRIED = { attempts: 0, nextAttemptAt: 0, errorCode: undefined };
+const INITIAL_RETRY_STATE = { attempts: 0, nextAttemptAt: 0, errorCode: undefined };
 
 /** The persistent queue of one account's writes. `outboxSender.js` empties it. */
 export function createOutbox(storage) {
@@ -49,7 +49,7 @@ export function createOutbox(storage) {
       );
       await commitEntries([
         ...getEntries().filter((queued) => queued !== replacedEntry),
-        { ...entry, ...UNTRIED },
+        { ...entry, ...INITIAL_RETRY_STATE },
       ]);
       return replacedEntry;
     },
@@ -58,12 +58,12 @@ export function createOutbox(storage) {
 
     retryEntry(entryId, payloadChanges) {
       return updateEntry(entryId, {
-        ...UNTRIED,
+        ...INITIAL_RETRY_STATE,
         payload: { ...findEntry(entryId)?.payload, ...payloadChanges },
       });
     },
 
-    /** Takes back a price entry, sent or not, and queues again the one that it replaced. */
+    /** Reverts a price entry, sent or not, and queues again the one that it replaced. */
     undoPrice(entry, replacedEntry) {
       const queued = findEntry(entry.id);
       const mayBeStored = !queued || queued.isAttempted;
@@ -75,7 +75,7 @@ export function createOutbox(storage) {
       const addedEntries = [mayBeStored && withdrawal, replacedEntry].filter(Boolean);
       return commitEntries([
         ...getEntries().filter((other) => other !== queued),
-        ...addedEntries.map((added) => ({ ...added, ...UNTRIED })),
+        ...addedEntries.map((added) => ({ ...added, ...INITIAL_RETRY_STATE })),
       ]);
     },
   };

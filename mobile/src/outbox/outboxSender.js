@@ -48,8 +48,9 @@ export function startOutboxSender({ outbox, networkStore, sendEntry, onSent }) {
   function scheduleNextEntry(minDelayMs = 0) {
     clearTimeout(timer);
     const delaysMs = listPendingEntries().map(getDelayMs);
-    if (isStopped || activeRequest || delaysMs.length === 0 || !networkStore.getState().isOnline)
+    if (isStopped || activeRequest || delaysMs.length === 0 || !networkStore.getState().isOnline) {
       return;
+    }
     timer = setTimeout(sendNextEntry, Math.max(minDelayMs, Math.min(...delaysMs)));
   }
 

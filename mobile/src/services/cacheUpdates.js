@@ -1,35 +1,6 @@
 import { getRomeDay } from "@cartellino/domain/day";
-import { hashKey } from "@tanstack/react-query";
 import { queryKeys } from "@/hooks/queries/queryKeys";
 import { applyListItemEntries, applyProductEntries } from "@/outbox/overlays";
-
-const BATCH_DELAY_MS = 150;
-
-/** Collects invalidations for a moment, so that a burst of live events causes one refetch. */
-export function createRefetchBatcher(queryClient) {
-  const timersByKey = new Map();
-
-  async function refetchQueries(queryKey) {
-    // A request that is already running may have been answered before the change.
-    await queryClient.refetchQueries(
-      { queryKey, fetchStatus: "fetching" },
-      { cancelRefetch: false },
-    );
-    timersByKey.delete(hashKey(queryKey));
-    await queryClient.invalidateQueries({ queryKey });
-  }
-
-  return {
-    scheduleRefetch(queryKey) {
-      if (timersByKey.has(hashKey(queryKey))) return;
-      timersByKey.set(
-        hashKey(queryKey),
-        setTimeout(() => refetchQueries(queryKey), BATCH_DELAY_MS),
-      );
-    },
-    stop: () => timersByKey.forEach((timer) => clearTimeout(timer)),
-  };
-}
 
 /** Lists the query keys that a message from `/live` makes stale. */
 export function listStaleKeys({ topic, resource }) {

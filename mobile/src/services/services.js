@@ -2,7 +2,7 @@ import { createStore } from "zustand";
 import { createHttpClient } from "@/api/httpClient";
 import { createLiveConnection } from "@/api/liveConnection";
 import { createOutbox } from "@/outbox/outbox";
-import { createRefetchBatcher, listStaleKeys } from "@/services/cacheUpdates";
+import { listStaleKeys } from "@/services/cacheUpdates";
 import { createLocationTracker } from "@/services/locationTracker";
 import {
   createHistoryStore,
@@ -10,6 +10,7 @@ import {
   removeRecentStore,
 } from "@/services/persistedStores";
 import { createQueryClient, startCachePersistence } from "@/services/queryCache";
+import { createRefetchBatcher } from "@/services/refetchBatcher";
 import { createSession } from "@/services/session";
 
 /** Creates the long-lived objects of one running app and restores their stored state. */

@@ -53,8 +53,9 @@ export function createFormatters(language, t) {
     /** @param {string} day a day in Rome; "today" is Rome's too */
     formatRelativeDay(day) {
       const count = countDaysBetween(day, getRomeDay());
-      if (count >= RELATIVE_DAY_COUNT)
+      if (count >= RELATIVE_DAY_COUNT) {
         return formatDay(day, count > CURRENT_PRICE_DAYS ? "d MMM yyyy" : undefined);
+      }
       return t("dates.daysAgo", { count: Math.max(0, count) });
     },
   };

@@ -1,11 +1,6 @@
 import { Text } from "react-native";
-import { useTheme } from "react-native-paper";
 import { TEXT_VARIANTS } from "@/constants/typography";
-
-/** Resolves the name of a theme colour, and passes a literal colour through. */
-export function useColor(color) {
-  return useTheme().colors[color] ?? color;
-}
+import { useColor } from "@/hooks/useColor";
 
 export function AppText({ variant = "body", color = "onSurface", align, style, ...props }) {
   return (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { AppText, useColor } from "@/components/common/AppText";
+import { AppText } from "@/components/common/AppText";
 import { FONTS } from "@/constants/typography";
+import { useColor } from "@/hooks/useColor";
 
 export function Badge({
   label,

@@ -1,9 +1,10 @@
-import { Children } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { AppText, useColor } from "@/components/common/AppText";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
+import { Spinner } from "@/components/common/Spinner";
 import { Touchable } from "@/components/common/Touchable";
-import { RADII, SPACING } from "@/constants/layout";
+import { RADII } from "@/constants/layout";
+import { useColor } from "@/hooks/useColor";
 
 const VARIANTS = {
   primary: { background: "primary", color: "onPrimary" },
@@ -53,25 +54,6 @@ export function Button({
   );
 }
 
-export function Spinner({ color = "primary", style }) {
-  return <ActivityIndicator color={useColor(color)} style={style} />;
-}
-
-/** Lays buttons side by side, and stacks them when their labels do not fit. */
-export function ButtonRow({ isEqualWidth = true, children }) {
-  const buttons = Children.toArray(children);
-  const minWidth = isEqualWidth ? `${100 / buttons.length - 3}%` : 0;
-  return (
-    <View style={styles.row}>
-      {buttons.map((button) => (
-        <View key={button.key} style={[styles.rowItem, { minWidth }]}>
-          {button}
-        </View>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   button: {
     minHeight: 48,
@@ -84,6 +66,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
   disabled: { opacity: 0.45 },
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.gap, rowGap: 8 },
-  rowItem: { flexGrow: 1, maxWidth: "100%" },
 });

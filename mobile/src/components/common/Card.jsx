@@ -1,7 +1,7 @@
 import { Children, Fragment } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColor } from "@/components/common/AppText";
 import { FLOATING_SHADOW, RADII, SPACING } from "@/constants/layout";
+import { useColor } from "@/hooks/useColor";
 
 export function Card({ isPadded, isFloating, style, ...props }) {
   return (

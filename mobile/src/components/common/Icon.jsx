@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { StyleSheet, View } from "react-native";
-import { useColor } from "@/components/common/AppText";
+import { useColor } from "@/hooks/useColor";
 
 export const ICON_FONT = MaterialCommunityIcons.font;
 

@@ -6,7 +6,7 @@ export function StatusLine({ icon, text, color = "onSurfaceVariant", iconColor =
   return (
     <View style={styles.line}>
       <Icon name={icon} size={14} color={iconColor} />
-      <SecondaryText color={color} style={styles.text}>
+      <SecondaryText numberOfLines={2} color={color} style={styles.text}>
         {text}
       </SecondaryText>
     </View>

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { SecondaryText, useColor } from "@/components/common/AppText";
+import { SecondaryText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Icon } from "@/components/common/Icon";
 import { RADII } from "@/constants/layout";
+import { useColor } from "@/hooks/useColor";
 
 const TONES = {
   info: {

@@ -7,8 +7,9 @@ import { useIsOnline } from "@/hooks/state/useIsOnline";
 export function QueryFallback({ query, skeleton = <SkeletonRows />, isCompact }) {
   const { t, describeError } = useLocale();
   const isOnline = useIsOnline();
-  if (!isOnline)
+  if (!isOnline) {
     return <EmptyState isCompact={isCompact} icon="cloud-off-outline" {...t("states.offline")} />;
+  }
   if (!query.isError) return skeleton;
   return (
     <EmptyState
@@ -18,7 +19,7 @@ export function QueryFallback({ query, skeleton = <SkeletonRows />, isCompact })
       message={describeError(query.error)}
       action={{
         label: t("common.retry"),
-        variant: isCompact ? "tonal" : "primary",
+        variant: "tonal",
         onPress: query.refetch,
       }}
     />

@@ -6,10 +6,10 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { useColor } from "@/components/common/AppText";
 import { Card, RowGroup } from "@/components/common/Card";
 import { RADII, SPACING } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
+import { useColor } from "@/hooks/useColor";
 
 /** Pulses its children. Reanimated holds them still under the reduced-motion setting. */
 export function Skeleton({ children }) {

@@ -1,8 +1,9 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { AppText, useColor } from "@/components/common/AppText";
+import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
 import { SPACING, TOUCH_TARGET } from "@/constants/layout";
+import { useColor } from "@/hooks/useColor";
 
 export function Chip({ label, icon, isSelected = false, role = "checkbox", onPress }) {
   const color = isSelected ? "onPrimary" : "onSurface";
@@ -41,7 +42,7 @@ export function ChipScroll({ children }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, justifyContent: "center" },
+  target: { minHeight: TOUCH_TARGET, paddingVertical: 5, justifyContent: "center" },
   chip: {
     flexDirection: "row",
     alignItems: "center",

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { TextInput, useTheme } from "react-native-paper";
 import { SecondaryText } from "@/components/common/AppText";
 import { RADII } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 /** Always takes one line, so that an error does not move the form. */
 export function FieldMessage({ error, hint }) {
@@ -22,16 +23,23 @@ export function FieldMessage({ error, hint }) {
 /** An outlined text input that is bound to the field `name` of a react-hook-form `control`. */
 export function FormField({ control, name, rules, label, hint, isInSheet, style, ...inputProps }) {
   const { colors } = useTheme();
+  // Paper clips its floating label when the text is enlarged.
+  const isLabelAbove = useIsLargeText();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name, rules });
   return (
     <View style={style}>
+      {isLabelAbove && (
+        <SecondaryText aria-hidden style={styles.label}>
+          {label}
+        </SecondaryText>
+      )}
       <TextInput
         ref={ref}
         mode="outlined"
-        label={label}
+        label={isLabelAbove ? undefined : label}
         aria-label={label}
         value={value}
         onChangeText={onChange}
@@ -49,5 +57,6 @@ export function FormField({ control, name, rules, label, hint, isInSheet, style,
 
 const styles = StyleSheet.create({
   outline: { borderRadius: RADII.control },
+  label: { paddingHorizontal: 4, paddingVertical: 4 },
   message: { minHeight: 22, paddingHorizontal: 4, paddingTop: 3 },
 });

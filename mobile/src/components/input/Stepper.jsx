@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { AppText, useColor } from "@/components/common/AppText";
+import { AppText } from "@/components/common/AppText";
 import { IconButton } from "@/components/common/IconButton";
 import { useLocale } from "@/contexts/LocaleContext";
+import { useColor } from "@/hooks/useColor";
 
 /** With `onRemove`, the minus button removes the item once `value` is at its minimum. */
 export function Stepper({ label, value, valueText = value, limits, onChange, onRemove }) {

@@ -1,20 +1,22 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColor } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Hairline } from "@/components/common/Card";
 import { SkeletonRows } from "@/components/feedback/Skeleton";
+import { useScrollPadding } from "@/components/layout/Screen";
 import { RADII, SPACING } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
+import { useColor } from "@/hooks/useColor";
 
 // FlashList would otherwise scroll a row that arrives at the top out of view.
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 function NextPageState({ query }) {
   const { t } = useLocale();
-  if (query.isFetchNextPageError)
+  if (query.isFetchNextPageError) {
     return <Button variant="text" label={t("common.retry")} onPress={query.fetchNextPage} />;
+  }
   return query.isFetchingNextPage && <SkeletonRows rowCount={1} />;
 }
 
@@ -77,13 +79,12 @@ export function CardList({
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={useScrollPadding()}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.side, paddingTop: 4, paddingBottom: SPACING.side },
   // The empty views above make this gap also separate the header and the footer from the rows.
   section: { gap: SPACING.gap },
   row: { overflow: "hidden" },

@@ -1,9 +1,17 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext } from "react";
+import { createContext, useContext } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "@/constants/layout";
+
+const ScrollInsetContext = createContext(0);
+
+/** Returns the padding of a `Screen`'s scrolling content, whose end must clear the home bar. */
+export function useScrollPadding() {
+  const paddingBottom = SPACING.side + useContext(ScrollInsetContext);
+  return { paddingTop: 4, paddingHorizontal: SPACING.side, paddingBottom };
+}
 
 /** The frame of a screen: a fixed header, the content, and a footer that stays above the keyboard. */
 export function Screen({ header, footer, background = "background", children }) {
@@ -25,7 +33,9 @@ export function Screen({ header, footer, background = "background", children }) 
       style={[styles.fill, { backgroundColor: colors[background], paddingTop: insets.top }]}
     >
       {header}
-      <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
+      <ScrollInsetContext value={footer ? 0 : bottomInset}>
+        <View style={styles.fill}>{children}</View>
+      </ScrollInsetContext>
       {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
@@ -35,7 +45,7 @@ export function ScreenScroll({ children, ...props }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scrollContent}
+      contentContainerStyle={[styles.scrollContent, useScrollPadding()]}
       {...props}
     >
       {children}
@@ -51,5 +61,5 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  scrollContent: { flexGrow: 1, gap: SPACING.gap, padding: SPACING.side, paddingTop: 4 },
+  scrollContent: { flexGrow: 1, gap: SPACING.gap },
 });

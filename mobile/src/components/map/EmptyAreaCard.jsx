@@ -15,8 +15,9 @@ export function EmptyAreaCard({ productId, center, onFound, onAddStore }) {
   const { national } = usePriceSummaries(productId);
 
   function getContent() {
-    if (!productId)
+    if (!productId) {
       return { title: t("map.noStores"), label: t("addStore.title"), onPress: onAddStore };
+    }
     if (national?.storeCount === 0) {
       const addPrice = () =>
         navigation.navigate("ProductDetail", { productId, priceEntry: "manual" });
@@ -28,7 +29,7 @@ export function EmptyAreaCard({ productId, center, onFound, onAddStore }) {
     }
     const showNearest = () =>
       findNearest.mutate(center, { onSuccess: (price) => price && onFound(price.store) });
-    return { title: t("map.noPricesHere"), label: t("map.showNearest"), onPress: showNearest };
+    return { title: t("map.pricesElsewhere"), label: t("map.showNearest"), onPress: showNearest };
   }
 
   const { title, ...button } = getContent();

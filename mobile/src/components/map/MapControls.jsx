@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { useColor } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { IconButton } from "@/components/common/IconButton";
 import { FLOATING_SHADOW, SPACING } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useLocation } from "@/hooks/state/useLocation";
+import { useColor } from "@/hooks/useColor";
 
 export function MapButton({ icon, label, onPress }) {
   return (

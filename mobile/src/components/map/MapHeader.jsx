@@ -7,8 +7,8 @@ import { Notice } from "@/components/feedback/Notice";
 import { OfflineBanner } from "@/components/feedback/OfflineBanner";
 import { ProductRow } from "@/components/product/ProductRow";
 import { useLocale } from "@/contexts/LocaleContext";
-import { useOpenProduct } from "@/hooks/queries/useProducts";
 import { useIsOnline } from "@/hooks/state/useIsOnline";
+import { useOpenProduct } from "@/hooks/useOpenProduct";
 
 /** Says what the map shows: a product's prices or all stores, and how many are in view. */
 export function MapHeader({ productQuery, markersQuery, onClearProduct }) {
@@ -37,7 +37,7 @@ export function MapHeader({ productQuery, markersQuery, onClearProduct }) {
             product={product}
             thumbnailSize={40}
             titleLines={1}
-            {...(data?.storeCount !== 0 && { subtitle })}
+            subtitle={data?.storeCount === 0 ? t("map.noPricesHere") : subtitle}
             trailing={null}
             action={clearButton}
             onPress={() => openProduct(product)}

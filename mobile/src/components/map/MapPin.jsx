@@ -34,12 +34,13 @@ export function MapPin({ marker, level, isSelected }) {
 
   function renderPin() {
     if (marker.price) return <PricePin marker={marker} level={level} isSelected={isSelected} />;
-    if (marker.store)
+    if (marker.store) {
       return (
         <View style={[styles.pill, styles.avatar]}>
           <ChainAvatar store={marker.store} size={isSelected ? 42 : 30} />
         </View>
       );
+    }
     return (
       <View style={[styles.pill, styles.count]}>
         <AppText variant="chip" color={WHITE} allowFontScaling={false}>

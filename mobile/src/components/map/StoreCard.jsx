@@ -1,5 +1,4 @@
 import { Linking, StyleSheet, View } from "react-native";
-import { useColor } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { IconButton } from "@/components/common/IconButton";
@@ -12,6 +11,7 @@ import { useLocale } from "@/contexts/LocaleContext";
 import { useIsStoreRemoved } from "@/hooks/queries/useStores";
 import { useFeedback } from "@/hooks/state/useFeedback";
 import { useDistanceFormatter } from "@/hooks/state/useLocation";
+import { useColor } from "@/hooks/useColor";
 import { joinDetails } from "@/utils/formatting";
 import { buildDirectionsUrl, getStreet } from "@/utils/stores";
 
@@ -21,9 +21,14 @@ export function StoreCard({ store, price, level, onFlag }) {
   const { showError } = useFeedback();
   const formatStoreDistance = useDistanceFormatter();
   const flagBackground = useColor("surfaceVariant");
-  if (useIsStoreRemoved(store))
+  if (useIsStoreRemoved(store)) {
     return <Notice tone="inverse" icon="eye-off-outline" message={t("errors.store_not_found")} />;
+  }
 
+  const [street, distance] = [getStreet(store), formatStoreDistance(store)];
+  const subtitle = price
+    ? `${street}\n${joinDetails(distance, formatRelativeDay(price.observedOn))}`.trim()
+    : joinDetails(street, distance);
   const figure = price && (
     <PriceFigure
       priceCents={price.priceCents}
@@ -33,17 +38,7 @@ export function StoreCard({ store, price, level, onFlag }) {
   );
   return (
     <Card isFloating style={styles.card}>
-      <StoreRow
-        store={store}
-        isPromo={price?.isPromo}
-        subtitle={[
-          getStreet(store),
-          joinDetails(formatStoreDistance(store), price && formatRelativeDay(price.observedOn)),
-        ]
-          .filter(Boolean)
-          .join("\n")}
-        trailing={figure}
-      />
+      <StoreRow store={store} isPromo={price?.isPromo} subtitle={subtitle} trailing={figure} />
       <View style={styles.actions}>
         <Button
           icon="directions"

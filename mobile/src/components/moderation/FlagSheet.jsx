@@ -29,9 +29,11 @@ export function FlagSheet({ targetType, target, onCorrectPrice, onClose }) {
 
   async function finishFlag() {
     onClose();
-    if (reason !== "wrong_price") showSnackbar(t("flag.sent"));
-    else if (await requestConfirmation({ icon: "tag-edit-outline", ...t("flag.correction") }))
+    if (reason !== "wrong_price") {
+      showSnackbar(t("flag.sent"));
+    } else if (await requestConfirmation({ icon: "tag-edit-outline", ...t("flag.correction") })) {
       onCorrectPrice(target);
+    }
   }
 
   const submitForm = handleSubmit(({ note }) =>

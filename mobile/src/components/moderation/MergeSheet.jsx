@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { AppText, SecondaryText, useColor } from "@/components/common/AppText";
-import { Button, ButtonRow } from "@/components/common/Button";
+import { AppText, SecondaryText } from "@/components/common/AppText";
+import { Button } from "@/components/common/Button";
+import { ButtonRow } from "@/components/common/ButtonRow";
 import { Icon } from "@/components/common/Icon";
 import { Sheet, SheetBody } from "@/components/overlay/Sheet";
 import { ProductThumbnail } from "@/components/product/ProductThumbnail";
@@ -8,6 +9,7 @@ import { ChainAvatar } from "@/components/store/ChainAvatar";
 import { RADII } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useModerateTarget } from "@/hooks/queries/useModeration";
+import { useColor } from "@/hooks/useColor";
 
 function MergeSide({ label, target, isSurvivor }) {
   const { formatSize } = useLocale();

@@ -1,15 +1,17 @@
 import { getRomeDay } from "@cartellino/domain/day";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { AppText, SecondaryText, useColor } from "@/components/common/AppText";
+import { AppText, SecondaryText } from "@/components/common/AppText";
 import { Badge } from "@/components/common/Badge";
-import { Button, ButtonRow } from "@/components/common/Button";
+import { Button } from "@/components/common/Button";
+import { ButtonRow } from "@/components/common/ButtonRow";
 import { Card } from "@/components/common/Card";
 import { StatusLine } from "@/components/common/StatusLine";
 import { TargetRows } from "@/components/moderation/TargetRows";
 import { SPACING } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useModerateTarget } from "@/hooks/queries/useModeration";
+import { useColor } from "@/hooks/useColor";
 import { joinDetails } from "@/utils/formatting";
 
 const NEUTRAL_BADGE = { color: "onSurfaceVariant", background: "surfaceVariant" };
@@ -59,6 +61,7 @@ export function QueueCard({ item }) {
     label: t(`moderation.${action}`),
     isBusy: moderation.isPending && moderation.variables.action === action,
     onPress: () => moderation.mutate({ flagId: item.id, action }),
+    style: styles.button,
   });
 
   return (
@@ -82,6 +85,7 @@ export function QueueCard({ item }) {
               variant="neutral"
               label={t("moderation.merge")}
               onPress={() => navigation.navigate("Merge", { item })}
+              style={styles.button}
             />
           )}
           <Button variant="tonal" {...buildActionProps("restore")} />
@@ -96,5 +100,6 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.side, paddingTop: 14 },
   day: { flexGrow: 1 },
   details: { gap: 10, padding: SPACING.side, paddingTop: 2 },
+  button: { paddingHorizontal: 6 },
   note: { paddingLeft: 10, borderLeftWidth: 3 },
 });

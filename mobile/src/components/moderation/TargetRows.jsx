@@ -1,12 +1,13 @@
+import { PriceByline } from "@/components/price/PriceByline";
 import { PriceFigure } from "@/components/price/PriceFigure";
 import { ProductRow } from "@/components/product/ProductRow";
 import { StoreRow } from "@/components/store/StoreRow";
 import { useLocale } from "@/contexts/LocaleContext";
-import { capitalizeText, joinDetails } from "@/utils/formatting";
+import { joinDetails } from "@/utils/formatting";
 
 /** The flagged item. A price shows its product, its store and the product's median. */
 export function TargetRows({ item }) {
-  const { t, formatPrice, formatRelativeDay, formatSize } = useLocale();
+  const { t, formatPrice, formatSize } = useLocale();
   const { product, price, store, medianCents } = item;
   if (store) return <StoreRow store={store} />;
   return (
@@ -21,10 +22,7 @@ export function TargetRows({ item }) {
         <StoreRow
           store={price.store}
           isPromo={price.isPromo}
-          subtitle={joinDetails(
-            capitalizeText(formatRelativeDay(price.observedOn)),
-            price.reporterNickname ?? t("prices.anonymous"),
-          )}
+          subtitle={<PriceByline price={price} />}
           trailing={
             <PriceFigure
               priceCents={price.priceCents}

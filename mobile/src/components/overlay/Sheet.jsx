@@ -5,10 +5,11 @@ import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { Portal, useTheme } from "react-native-paper";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { AppText, SecondaryText, useColor } from "@/components/common/AppText";
+import { SheetHeading } from "@/components/overlay/SheetHeading";
 import { RADII, SPACING } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useBackButton } from "@/hooks/useBackButton";
+import { useColor } from "@/hooks/useColor";
 import { useIsKeyboardOpen } from "@/hooks/useIsKeyboardOpen";
 
 const FooterContext = createContext(undefined);
@@ -82,17 +83,7 @@ function SheetPanel({ title, subtitle, footer, isTall, confirmClose, onClose, ch
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={styles.heading}>
-              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </AppText>
-              {subtitle && (
-                <SecondaryText
-                  numberOfLines={1}
-                  style={styles.subtitle}
-                >{`· ${subtitle}`}</SecondaryText>
-              )}
-            </View>
+            <SheetHeading title={title} subtitle={subtitle} />
             {children}
             <View style={{ height: footer ? footerHeight : paddingBottom }} />
           </BottomSheetScrollView>
@@ -134,15 +125,6 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     opacity: 0.5,
   },
-  heading: {
-    flexDirection: "row",
-    alignItems: "baseline",
-    gap: 6,
-    paddingHorizontal: SPACING.side,
-    paddingBottom: 10,
-  },
-  title: { flexShrink: 1 },
-  subtitle: { flex: 1 },
   body: { paddingHorizontal: SPACING.side },
   footer: { gap: 8, paddingHorizontal: SPACING.side, paddingTop: 10 },
 });

@@ -19,6 +19,8 @@ const DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 /** Clears both the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 78;
+/** Clears the header. */
+const TOP_OFFSET = 46;
 
 function Snackbar({ message, icon = "check-circle", isError, product, action }) {
   const { feedbackStore } = useServices();
@@ -79,7 +81,12 @@ export function SnackbarHost() {
         key={snackbar.id}
         entering={FadeInDown}
         exiting={FadeOut}
-        style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        style={[
+          styles.host,
+          snackbar.isAtTop
+            ? { top: insets.top + TOP_OFFSET }
+            : { bottom: insets.bottom + BOTTOM_OFFSET },
+        ]}
       >
         <Snackbar {...snackbar} {...refusal} />
       </Animated.View>

@@ -7,7 +7,7 @@ import Animated, {
   withDelay,
   withTiming,
 } from "react-native-reanimated";
-import { useColor } from "@/components/common/AppText";
+import { useColor } from "@/hooks/useColor";
 
 /** Tints the row behind it for a moment after mounting. */
 export function ArrivalHighlight() {

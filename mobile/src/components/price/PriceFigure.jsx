@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { AppText, SecondaryText } from "@/components/common/AppText";
 import { useLocale } from "@/contexts/LocaleContext";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
-/** The right-aligned figures of a row: a price and one line under it. */
+/** The figures of a row: a price over its caption or, with large text, a line under the row's texts. */
 export function PriceFigure({
   priceCents,
   prefix,
@@ -12,7 +13,7 @@ export function PriceFigure({
 }) {
   const { formatPrice } = useLocale();
   return (
-    <View style={styles.figure}>
+    <View style={useIsLargeText() && caption ? styles.line : styles.column}>
       <AppText variant="rowPrice" color={color} align="right">
         {prefix && <SecondaryText>{`${prefix} `}</SecondaryText>}
         {formatPrice(priceCents)}
@@ -26,4 +27,14 @@ export function PriceFigure({
   );
 }
 
-const styles = StyleSheet.create({ figure: { alignItems: "flex-end" } });
+const styles = StyleSheet.create({
+  column: { alignItems: "flex-end" },
+  line: {
+    width: "100%",
+    flexDirection: "row-reverse",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: 8,
+  },
+});

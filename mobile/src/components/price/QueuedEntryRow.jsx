@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SecondaryText } from "@/components/common/AppText";
-import { Button, ButtonRow } from "@/components/common/Button";
+import { Button } from "@/components/common/Button";
+import { ButtonRow } from "@/components/common/ButtonRow";
 import { IconButton } from "@/components/common/IconButton";
 import { Row } from "@/components/common/Row";
 import { StatusLine } from "@/components/common/StatusLine";

@@ -1,55 +1,20 @@
 import { useState } from "react";
-import { View } from "react-native";
-import { SecondaryText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { RowGroup } from "@/components/common/Card";
-import { StatusLine } from "@/components/common/StatusLine";
 import { Notice } from "@/components/feedback/Notice";
 import { SkeletonRows } from "@/components/feedback/Skeleton";
 import { SectionTitle } from "@/components/layout/Headers";
-import { ArrivalHighlight } from "@/components/price/ArrivalHighlight";
-import { PriceFigure } from "@/components/price/PriceFigure";
-import { PriceMenuButton } from "@/components/price/PriceMenuButton";
 import { QueuedEntryRow } from "@/components/price/QueuedEntryRow";
+import { RecentPriceRow } from "@/components/price/RecentPriceRow";
 import { ChainAvatar } from "@/components/store/ChainAvatar";
-import { StoreRow } from "@/components/store/StoreRow";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useRecentPrices } from "@/hooks/queries/usePrices";
 import { useIsOnline } from "@/hooks/state/useIsOnline";
 import { useOutboxEntries, usePriceEntries } from "@/hooks/state/useOutbox";
 import { isPriceQueued } from "@/outbox/overlays";
-import { capitalizeText, joinDetails } from "@/utils/formatting";
 
 const FIRST_ROW_COUNT = 5;
 const ROW_COUNT_STEP = 10;
-
-function PriceRow({ price, isNew, onOpenMenu }) {
-  const { t, formatRelativeDay } = useLocale();
-  const day = formatRelativeDay(price.observedOn);
-  const subtitle = price.localId ? (
-    <StatusLine
-      icon="check-circle"
-      iconColor="primary"
-      text={joinDetails(t("prices.saved"), day)}
-    />
-  ) : (
-    <SecondaryText numberOfLines={1}>
-      {joinDetails(capitalizeText(day), price.reporterNickname ?? t("prices.anonymous"))}
-    </SecondaryText>
-  );
-  return (
-    <View>
-      {isNew && <ArrivalHighlight />}
-      <StoreRow
-        store={price.store}
-        isPromo={price.isPromo}
-        subtitle={subtitle}
-        trailing={<PriceFigure priceCents={price.priceCents} />}
-        action={<PriceMenuButton price={price} name={price.store.name} onPress={onOpenMenu} />}
-      />
-    </View>
-  );
-}
 
 /** Counts the prices that have arrived above the first one that this screen showed. */
 function useNewPriceCount(prices, isLoaded) {
@@ -91,7 +56,7 @@ export function RecentPrices({ product, onOpenMenu }) {
             />
           ))}
           {prices.slice(0, rowCount).map((price, index) => (
-            <PriceRow
+            <RecentPriceRow
               key={price.id}
               price={price}
               isNew={index < newPriceCount}

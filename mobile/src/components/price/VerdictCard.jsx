@@ -1,6 +1,6 @@
 import { previewVerdict } from "@cartellino/domain/convenience";
 import { StyleSheet, View } from "react-native";
-import { AppText, useColor } from "@/components/common/AppText";
+import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
@@ -13,6 +13,7 @@ import { SPACING, TOUCH_TARGET } from "@/constants/layout";
 import { VERDICT_STYLES } from "@/constants/theme";
 import { useLocale } from "@/contexts/LocaleContext";
 import { usePriceSummaries } from "@/hooks/queries/usePrices";
+import { useColor } from "@/hooks/useColor";
 import { useLatestPrice } from "@/hooks/useLatestPrice";
 import { joinDetails } from "@/utils/formatting";
 

@@ -6,7 +6,7 @@ import { PriceInput } from "@/components/priceSheet/PriceInput";
 import { useLocale } from "@/contexts/LocaleContext";
 
 /** The amount, the line under it and its two flags. */
-export function AmountFields({ draft, product, hasSubmitted, isCompact, onSubmit }) {
+export function AmountFields({ draft, product, replacedCents, hasSubmitted, isCompact, onSubmit }) {
   const { t, formatPrice, formatSize, formatUnitPrice } = useLocale();
   const { priceCents, isUnitPrice } = draft;
   const unit = product && t(`units.long.${getBaseUnit(product.unit)}`);
@@ -15,6 +15,9 @@ export function AmountFields({ draft, product, hasSubmitted, isCompact, onSubmit
 
   function getCaption() {
     if (isErrorShown) return t(`priceSheet.errors.${draft.error}`);
+    if (!priceCents && replacedCents) {
+      return t("priceSheet.replaces", { price: formatPrice(replacedCents) });
+    }
     if (!priceCents || !product) return " ";
     if (!isUnitPrice) return formatUnitPrice(priceCents, product);
     return t("priceSheet.packPrice", {

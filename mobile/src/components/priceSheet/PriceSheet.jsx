@@ -123,6 +123,7 @@ export function PriceSheet({
         <AmountFields
           draft={draft}
           product={product}
+          replacedCents={correction?.price.priceCents}
           hasSubmitted={hasSubmitted}
           isCompact={isCompact}
           onSubmit={() => submitDraft({})}

@@ -1,4 +1,5 @@
-import { Button, ButtonRow } from "@/components/common/Button";
+import { Button } from "@/components/common/Button";
+import { ButtonRow } from "@/components/common/ButtonRow";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useStorePrices } from "@/hooks/queries/usePrices";
 

@@ -1,11 +1,12 @@
 import { StyleSheet } from "react-native";
-import { AppText, SecondaryText, useColor } from "@/components/common/AppText";
+import { AppText, SecondaryText } from "@/components/common/AppText";
 import { IconCircle } from "@/components/common/Icon";
 import { Chevron, Row } from "@/components/common/Row";
 import { ChainAvatar } from "@/components/store/ChainAvatar";
 import { RADII } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useDistanceFormatter } from "@/hooks/state/useLocation";
+import { useColor } from "@/hooks/useColor";
 import { joinDetails } from "@/utils/formatting";
 import { getStreet } from "@/utils/stores";
 

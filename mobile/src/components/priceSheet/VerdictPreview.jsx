@@ -1,10 +1,11 @@
 import { previewVerdict } from "@cartellino/domain/convenience";
 import { StyleSheet, View } from "react-native";
-import { AppText, useColor } from "@/components/common/AppText";
+import { AppText } from "@/components/common/AppText";
 import { ConvenienceBar } from "@/components/price/ConvenienceBar";
 import { RADII } from "@/constants/layout";
 import { VERDICT_STYLES } from "@/constants/theme";
 import { useLocale } from "@/contexts/LocaleContext";
+import { useColor } from "@/hooks/useColor";
 import { describeVerdict } from "@/utils/verdicts";
 
 /** Shows the verdict that will hold once the draft is saved. */

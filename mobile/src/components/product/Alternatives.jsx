@@ -4,7 +4,7 @@ import { PriceFigure } from "@/components/price/PriceFigure";
 import { ProductRow } from "@/components/product/ProductRow";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useAlternatives } from "@/hooks/queries/usePrices";
-import { useOpenProduct } from "@/hooks/queries/useProducts";
+import { useOpenProduct } from "@/hooks/useOpenProduct";
 import { joinDetails } from "@/utils/formatting";
 
 export function Alternatives({ productId }) {

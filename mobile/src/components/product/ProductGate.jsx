@@ -14,8 +14,8 @@ export function ProductGate({ productId, children }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const query = useLiveProduct(productId);
-  const isGone = isProductGone(query);
-  if (query.data && !isGone) return children(query.data);
+  const isMissing = isProductMissing(query);
+  if (query.data && !isMissing) return children(query.data);
 
   const skeleton = (
     <>
@@ -27,7 +27,7 @@ export function ProductGate({ productId, children }) {
   return (
     <Screen header={<StackHeader />}>
       <ScreenScroll>
-        {isGone ? (
+        {isMissing ? (
           <EmptyState
             icon="eye-off-outline"
             {...t(query.error.code === "product_removed" ? "product.removed" : "product.notFound")}
@@ -45,6 +45,6 @@ export function ProductGate({ productId, children }) {
 }
 
 /** A 400 is the answer to a link whose id is malformed. */
-function isProductGone({ error }) {
+function isProductMissing({ error }) {
   return isNotFoundError(error) || error?.status === 400;
 }

@@ -1,11 +1,12 @@
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
-import { SecondaryText, useColor } from "@/components/common/AppText";
+import { SecondaryText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { Row } from "@/components/common/Row";
 import { RADII } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
+import { useColor } from "@/hooks/useColor";
 
 export function PersonalToggle({ control }) {
   const { t } = useLocale();

@@ -3,7 +3,7 @@ import { TEXT_LIMITS } from "@cartellino/domain/limits";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { FormField } from "@/components/input/FormField";
@@ -13,19 +13,23 @@ import { CategoryField } from "@/components/productForm/CategoryField";
 import { PersonalToggle } from "@/components/productForm/PersonalToggle";
 import { PhotoField } from "@/components/productForm/PhotoField";
 import { SizeFields } from "@/components/productForm/SizeFields";
+import { SPACING } from "@/constants/layout";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useSaveProduct } from "@/hooks/queries/useSaveProduct";
 import { useFeedback } from "@/hooks/state/useFeedback";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useErrorScroll } from "@/hooks/useErrorScroll";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";
 import { buildBarcodeRules, buildLengthRules } from "@/utils/formRules";
 import { buildFormValues, buildProductInput } from "@/utils/productFormValues";
+
+const CHOICE_FIELDS = ["unit", "categoryId"];
 
 /**
  * @param {object} props
  * @param {object} props.source the product to edit, or the draft of a new one
  * @param {(product: object) => void} props.onDone gets the saved product, or the existing one that the
- *   user chose after a barcode clash
+ *   user chose after a barcode conflict
  */
 export function ProductForm({
   title,
@@ -43,6 +47,8 @@ export function ProductForm({
   const { control } = form;
   const markSaved = useDiscardGuard(form.formState.isDirty || Boolean(restoredValues));
   const save = useSaveProduct();
+  const { scrollRef, scrollToError } = useErrorScroll();
+  const [sizeFieldsY, setSizeFieldsY] = useState(0);
   const isLocked = (field) => !editableFields.includes(field);
 
   function finishForm({ product }) {
@@ -56,8 +62,8 @@ export function ProductForm({
     const { product } = error.body;
     const dialog = product && {
       icon: "barcode",
-      ...t("productForm.clash"),
-      message: t("productForm.clash.message", { name: product.name }),
+      ...t("productForm.conflict"),
+      message: t("productForm.conflict.message", { name: product.name }),
     };
     if (dialog && (await requestConfirmation(dialog))) finishForm({ product });
   }
@@ -72,23 +78,25 @@ export function ProductForm({
     );
   }
 
+  const submitForm = form.handleSubmit(
+    (values) => requireSignIn("contribute", () => saveValues(values)),
+    (errors) => {
+      if (Object.keys(errors).every((name) => CHOICE_FIELDS.includes(name))) {
+        scrollToError(sizeFieldsY);
+      }
+    },
+  );
   const footer = (
     <>
       {save.error && save.error.code !== "barcode_taken" && (
         <Notice tone="error" message={describeError(save.error)} />
       )}
-      <Button
-        label={t("productForm.save")}
-        isBusy={save.isPending}
-        onPress={form.handleSubmit((values) =>
-          requireSignIn("contribute", () => saveValues(values)),
-        )}
-      />
+      <Button label={t("productForm.save")} isBusy={save.isPending} onPress={submitForm} />
     </>
   );
   return (
     <Screen background="surface" header={<StackHeader title={title} />} footer={footer}>
-      <ScreenScroll>
+      <ScreenScroll ref={scrollRef}>
         {notice && <Notice message={t(`productForm.notices.${notice}`)} />}
         <PhotoField form={form} disabled={isLocked("photoKey")} />
         <View>
@@ -107,6 +115,11 @@ export function ProductForm({
             autoCapitalize="words"
             disabled={isLocked("brand")}
           />
+        </View>
+        <View
+          onLayout={({ nativeEvent }) => setSizeFieldsY(nativeEvent.layout.y)}
+          style={styles.joined}
+        >
           <SizeFields control={control} disabled={isLocked("netQuantity")} />
           <CategoryField control={control} disabled={isLocked("categoryId")} />
           <FormField
@@ -123,3 +136,5 @@ export function ProductForm({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ joined: { marginTop: -SPACING.gap } });

@@ -5,6 +5,7 @@ import { Icon } from "@/components/common/Icon";
 import { FieldMessage, FormField } from "@/components/input/FormField";
 import { SegmentedControl } from "@/components/input/SegmentedControl";
 import { useLocale } from "@/contexts/LocaleContext";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { parseFormQuantity, parseItemCount } from "@/utils/productFormValues";
 
 /** The size as "items × quantity" and its unit, such as 6 × 1,5 l. */
@@ -40,7 +41,7 @@ export function SizeFields({ control, disabled }) {
           disabled={disabled}
           style={styles.itemCount}
         />
-        <View style={styles.times}>
+        <View style={{ paddingTop: useIsLargeText() ? 52 : 22 }}>
           <Icon name="close" size={18} />
         </View>
         <FormField
@@ -74,6 +75,5 @@ export function SizeFields({ control, disabled }) {
 const styles = StyleSheet.create({
   amounts: { flexDirection: "row", gap: 6 },
   itemCount: { flex: 2 },
-  times: { paddingTop: 22 },
   quantity: { flex: 3 },
 });

@@ -31,8 +31,9 @@ export function AccountActions() {
         ...t("profile.deletion"),
         isDestructive: true,
       })
-    )
+    ) {
       deletion.mutate();
+    }
   }
 
   return (

@@ -1,12 +1,15 @@
 import { StyleSheet, View } from "react-native";
-import { AppText, SecondaryText, useColor } from "@/components/common/AppText";
+import { AppText, SecondaryText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Card, Hairline } from "@/components/common/Card";
 import { FigureRow } from "@/components/common/FigureRow";
 import { IconButton } from "@/components/common/IconButton";
 import { LogoMark } from "@/components/common/LogoMark";
 import { useLocale } from "@/contexts/LocaleContext";
+import { useColor } from "@/hooks/useColor";
 import { useRequireSignIn } from "@/hooks/useRequireSignIn";
+
+const LONG_NICKNAME_LENGTH = 13;
 
 export function ProfileCard({ profile, onEditNickname }) {
   const { t, formatNumber } = useLocale();
@@ -23,7 +26,11 @@ export function ProfileCard({ profile, onEditNickname }) {
           </AppText>
         </View>
         <View accessible style={styles.texts}>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText
+            variant={profile.nickname.length > LONG_NICKNAME_LENGTH ? "rowTitle" : "heading"}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {profile.nickname}
           </AppText>
           <SecondaryText>

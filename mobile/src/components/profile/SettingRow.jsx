@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { SecondaryText } from "@/components/common/AppText";
 import { Badge } from "@/components/common/Badge";
-import { Spinner } from "@/components/common/Button";
 import { IconCircle } from "@/components/common/Icon";
 import { Chevron, Row } from "@/components/common/Row";
+import { Spinner } from "@/components/common/Spinner";
 
 export function SettingRow({ icon, value, count, isDestructive, isBusy, onPress, ...rowProps }) {
   const trailing = (

@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 20,
+    paddingTop: 24,
     overflow: "hidden",
     backgroundColor: SCANNER_COLORS.background,
   },

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { Path, Svg } from "react-native-svg";
-import { Spinner } from "@/components/common/Button";
+import { Spinner } from "@/components/common/Spinner";
 import { SCANNER_COLORS, WHITE } from "@/constants/colors";
 
 const WIDTH = 300;
@@ -26,8 +26,9 @@ function ScanLine() {
   const isMotionReduced = useReducedMotion();
   const offset = useSharedValue(isMotionReduced ? 0 : -HEIGHT / 4);
   useEffect(() => {
-    if (!isMotionReduced)
+    if (!isMotionReduced) {
       offset.set(withRepeat(withTiming(HEIGHT / 4, { duration: 1500 }), -1, true));
+    }
   }, [isMotionReduced, offset]);
   const sweepStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return <Animated.View style={[styles.line, sweepStyle]} />;

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingTop: 18,
     paddingBottom: 10,
-    paddingHorizontal: 2,
+    paddingHorizontal: 6,
     borderRadius: RADII.card,
   },
 });

@@ -24,8 +24,8 @@ export function ProductSearch({ renderProduct }) {
   return (
     <>
       <View style={styles.controls}>
-        <OfflineBanner />
         <SearchField placeholder={t("search.placeholder")} onChangeText={setTypedText} />
+        <OfflineBanner />
         {categoryId && <CategoryFilter categoryId={categoryId} onChange={setCategoryId} />}
       </View>
       {text || categoryId ? (

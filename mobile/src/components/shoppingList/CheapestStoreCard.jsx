@@ -24,8 +24,9 @@ export function CheapestStoreCard({ total, bestSplit, radiusKm, onPress, onOpenS
   function describeSplit() {
     const saving = `${bestSplit.isSavingApproximate ? "≈\u00a0" : ""}${formatPrice(bestSplit.savingCents)}`;
     const [first, second] = bestSplit.baskets.filter((basket) => basket.store.id !== store.id);
-    if (second)
+    if (second) {
       return t("list.splitBetween", { first: first.store.name, second: second.store.name, saving });
+    }
     return t("list.splitWith", { count: first.items.length, store: first.store.name, saving });
   }
 

@@ -6,7 +6,7 @@ import { SwipeRow } from "@/components/common/SwipeRow";
 import { Touchable } from "@/components/common/Touchable";
 import { Stepper } from "@/components/input/Stepper";
 import { useLocale } from "@/contexts/LocaleContext";
-import { useOpenProduct } from "@/hooks/queries/useProducts";
+import { useOpenProduct } from "@/hooks/useOpenProduct";
 import { joinDetails } from "@/utils/formatting";
 import { playSelectionHaptic } from "@/utils/haptics";
 

@@ -47,12 +47,13 @@ export function StoreRanking({ items, query, area, comparison }) {
   const { sheet, openSheet } = useSheet();
   const [rowCount, setRowCount] = useState(FIRST_ROW_COUNT);
 
-  if (area && !comparison)
+  if (area && !comparison) {
     return (
       <Card>
         <QueryFallback isCompact query={query} skeleton={<SkeletonCard bodyHeight={44} />} />
       </Card>
     );
+  }
   const [top, ...others] = comparison?.stores ?? [];
   if (!top) {
     return (

@@ -8,7 +8,6 @@ import { useFavourites, usePersonalProducts } from "@/hooks/queries/useMyProduct
 import { useShoppingList } from "@/hooks/queries/useShoppingList";
 import { useKnownStores } from "@/hooks/queries/useStores";
 import { useNearbyArea } from "@/hooks/state/useLocation";
-import { useIsSignedIn } from "@/hooks/state/useSession";
 import { removeDuplicates } from "@/utils/collections";
 
 const MAX_MIRRORED_PRODUCTS = 150;
@@ -64,11 +63,4 @@ export function useOfflineMirror() {
       isCancelled = true;
     };
   }, [services, favourites, personalProducts, listItems, nearbyArea]);
-
-  const isSignedIn = useIsSignedIn();
-  useEffect(() => services.live.subscribe("stores"), [services]);
-  useEffect(
-    () => (isSignedIn ? services.live.subscribe("account") : undefined),
-    [services, isSignedIn],
-  );
 }

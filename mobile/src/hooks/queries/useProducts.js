@@ -60,39 +60,6 @@ export function useLiveProduct(productId) {
   return query;
 }
 
-/** Returns a function that opens Product detail at once, from a product that is already loaded. */
-export function useOpenProduct() {
-  const { queryClient } = useServices();
-  const navigation = useNavigation();
-  return function openProduct(product, { shouldReplace, ...params } = {}) {
-    const queryKey = queryKeys.productDetail(product.id);
-    queryClient.setQueryData(queryKey, product);
-    queryClient.invalidateQueries({ queryKey, refetchType: "none" });
-    navigation[shouldReplace ? "replace" : "push"]("ProductDetail", {
-      productId: product.id,
-      ...params,
-    });
-  };
-}
-
-/** Finds a barcode among the viewed, favourite, personal and listed products. A public one wins. */
-export function findCachedProduct(queryClient, barcode) {
-  const detailStates = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: queryKeys.products })
-    .map(({ state }) => state);
-  const goneIds = detailStates
-    .filter(({ error }) => isNotFoundError(error))
-    .map(({ data }) => data?.id);
-  const matches = [
-    ...detailStates.map(({ data }) => data),
-    ...(queryClient.getQueryData(queryKeys.accountResource("favourites")) ?? []),
-    ...(queryClient.getQueryData(queryKeys.accountResource("products")) ?? []),
-    ...(queryClient.getQueryData(queryKeys.listItems) ?? []).map(({ product }) => product),
-  ].filter((product) => product?.barcode === barcode && !goneIds.includes(product.id));
-  return matches.find(({ visibility }) => visibility === "public") ?? matches[0];
-}
-
 export function useProductSearch(text, categoryId) {
   return usePagedQuery(
     queryKeys.search(text, categoryId),

@@ -7,7 +7,7 @@ export function useFeedback() {
   const { feedbackStore } = useServices();
   const { t, describeError } = useLocale();
 
-  /** @param {{ icon?: string, product?: object, action?: { label: string, onPress: Function } }} [options] */
+  /** @param {{ icon?: string, product?: object, action?: object, isAtTop?: boolean }} [options] */
   function showSnackbar(message, options) {
     feedbackStore.setState({ snackbar: { id: randomUUID(), message, ...options } });
   }

@@ -48,7 +48,7 @@ export function SignInScreen({ route, navigation }) {
 
   function finishAttempt(isSignedIn) {
     if (isSignedIn) navigation.goBack();
-    else showSnackbar(t("signIn.cancelled"), { icon: "information" });
+    else showSnackbar(t("signIn.cancelled"), { icon: "information", isAtTop: true });
   }
 
   return (

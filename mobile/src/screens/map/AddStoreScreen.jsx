@@ -16,9 +16,9 @@ import { useFeedback } from "@/hooks/state/useFeedback";
 import { useRememberStore } from "@/hooks/state/useHistory";
 import { useLocation } from "@/hooks/state/useLocation";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useErrorScroll } from "@/hooks/useErrorScroll";
 import { useShowOnMap } from "@/hooks/useShowOnMap";
 import { buildLengthRules } from "@/utils/formRules";
-import { joinDetails } from "@/utils/formatting";
 import { getStreet } from "@/utils/stores";
 
 /** With `shouldSelect` the store becomes the current one; otherwise the map shows it. */
@@ -36,6 +36,7 @@ export function AddStoreScreen({ route, navigation }) {
   });
   const markSaved = useDiscardGuard(formState.isDirty);
   const creation = useCreateStore();
+  const { scrollRef, scrollToError } = useErrorScroll();
 
   function finishForm(store) {
     markSaved();
@@ -54,23 +55,25 @@ export function AddStoreScreen({ route, navigation }) {
       icon: "store-alert-outline",
       title: t("addStore.duplicate.title"),
       message: t("addStore.duplicate.message", {
-        store: joinDetails(existing.name, getStreet(existing)),
+        store: [existing.name, getStreet(existing)].filter(Boolean).join(", "),
         distance: formatDistance(existing.distanceMeters),
       }),
       confirmLabel: t("addStore.duplicate.useExisting"),
       cancelLabel: canConfirmDistinct ? t("addStore.duplicate.isDistinct") : undefined,
     });
-    if (shouldUseExisting) finishForm(existing);
-    else if (shouldUseExisting === false && canConfirmDistinct)
+    if (shouldUseExisting) {
+      finishForm(existing);
+    } else if (shouldUseExisting === false && canConfirmDistinct) {
       saveStore({ ...input, isDistinctStore: true });
+    }
   }
 
   function saveStore(values) {
-    if (pin)
-      creation.mutate(
-        { ...values, ...pin, id },
-        { onSuccess: finishForm, onError: resolveDuplicate },
-      );
+    if (!pin) return scrollToError(0);
+    creation.mutate(
+      { ...values, ...pin, id },
+      { onSuccess: finishForm, onError: resolveDuplicate },
+    );
   }
 
   function selectChain(chain) {
@@ -97,7 +100,7 @@ export function AddStoreScreen({ route, navigation }) {
       header={<StackHeader title={t("addStore.title")} />}
       footer={footer}
     >
-      <ScreenScroll>
+      <ScreenScroll ref={scrollRef}>
         <View>
           <PinField
             position={pin}

@@ -28,9 +28,10 @@ export function MergeScreen({ route, navigation }) {
     openSheet(MergeSheet, { item, survivor, onMerged: () => navigation.goBack() });
 
   function renderCandidates() {
-    if (!query.data)
+    if (!query.data) {
       return <QueryFallback isCompact query={query} skeleton={<SkeletonRows rowCount={3} />} />;
-    if (products.length + stores.length === 0)
+    }
+    if (products.length + stores.length === 0) {
       return (
         <EmptyState
           isCompact
@@ -39,6 +40,7 @@ export function MergeScreen({ route, navigation }) {
           message={t(`merge.empty.${item.targetType}`)}
         />
       );
+    }
     return (
       <RowGroup>
         {products.map((product) => (

@@ -15,9 +15,9 @@ import { ProductRow } from "@/components/product/ProductRow";
 import { ShoppingListCard } from "@/components/shoppingList/ShoppingListCard";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useFavourites, usePersonalProducts } from "@/hooks/queries/useMyProducts";
-import { useOpenProduct } from "@/hooks/queries/useProducts";
 import { useFeedback } from "@/hooks/state/useFeedback";
 import { useIsSignedIn } from "@/hooks/state/useSession";
+import { useOpenProduct } from "@/hooks/useOpenProduct";
 
 export function MyProductsScreen({ navigation }) {
   const { t } = useLocale();
@@ -47,8 +47,9 @@ export function MyProductsScreen({ navigation }) {
   function renderEmptyList() {
     const icon = isPersonal ? "lock-plus-outline" : "star-plus-outline";
     if (!isSignedIn) return <GuestState icon={icon} reason={segment} />;
-    if (!query.data)
+    if (!query.data) {
       return <QueryFallback query={query} skeleton={<SkeletonRows pictureSize={52} />} />;
+    }
     return (
       <EmptyState
         icon={icon}

@@ -56,7 +56,7 @@ function PriceReport({ product }) {
   const report = reportQuery.data;
 
   function renderEmptyList() {
-    if (!report)
+    if (!report) {
       return (
         <QueryFallback
           query={reportQuery}
@@ -68,6 +68,7 @@ function PriceReport({ product }) {
           }
         />
       );
+    }
     if (report.reportCount > 0) return <QueryFallback isCompact query={storePrices.query} />;
     const addPrice = () => navigation.popTo("ProductDetail", { productId, priceEntry: "manual" });
     return (

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { Button, ButtonRow } from "@/components/common/Button";
+import { Button } from "@/components/common/Button";
+import { ButtonRow } from "@/components/common/ButtonRow";
 import { DataCredit } from "@/components/common/DataCredit";
 import { OfflineBanner } from "@/components/feedback/OfflineBanner";
 import { StackHeader } from "@/components/layout/Headers";

@@ -9,8 +9,9 @@ import { ProductGate } from "@/components/product/ProductGate";
 import { ProductForm } from "@/components/productForm/ProductForm";
 import { useLocale } from "@/contexts/LocaleContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { useEditRights, useOpenProduct } from "@/hooks/queries/useProducts";
+import { useEditRights } from "@/hooks/queries/useProducts";
 import { useFeedback } from "@/hooks/state/useFeedback";
+import { useOpenProduct } from "@/hooks/useOpenProduct";
 import { useSheet } from "@/hooks/useSheet";
 
 function NewProductForm({ draft, notice, outboxEntryId, restoredValues }) {

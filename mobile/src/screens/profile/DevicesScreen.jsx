@@ -65,8 +65,9 @@ export function DevicesScreen() {
 
   function renderContent() {
     if (!isSignedIn) return <GuestState icon="cellphone-link" reason="account" />;
-    if (!query.data)
+    if (!query.data) {
       return <QueryFallback query={query} skeleton={<SkeletonRows rowCount={2} />} />;
+    }
     return (
       <>
         <RowGroup>

@@ -3,7 +3,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ProductRow } from "@/components/product/ProductRow";
 import { ProductSearch } from "@/components/search/ProductSearch";
 import { useLocale } from "@/contexts/LocaleContext";
-import { useOpenProduct } from "@/hooks/queries/useProducts";
+import { useOpenProduct } from "@/hooks/useOpenProduct";
 
 export function SearchScreen() {
   const { t } = useLocale();

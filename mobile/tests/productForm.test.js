@@ -1,12 +1,12 @@
 import fs from "node:fs";
 import path from "node:path";
 import { screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import { generateBarcode, getBackendUrl, postProduct } from "./support/backend";
 import { startFaultProxy } from "./support/faultProxy";
 import {
   expectText,
   openProduct,
-  openTab,
   scanBarcode,
   tap,
   typeText,
@@ -40,53 +40,6 @@ async function openFilledForm(options) {
       (await scenario.user.send("GET", `/products?barcode=${barcode}`)).items[0],
   };
 }
-
-async function searchText(text) {
-  await openTab("Search");
-  await typeText("Name, brand or barcode", text);
-}
-
-test("a search with a typo shows the correction, the lowest price and the unit price", async () => {
-  await startScenario({ product: { name: "Mozzarella", netQuantity: 125 } });
-
-  await searchText("mozarella");
-
-  for (const text of ["Showing results for mozzarella", "from €1.00", "€8.00/kg"])
-    await expectText(text);
-});
-
-test("earlier results stay on screen while the next search loads", async () => {
-  const proxy = await startFaultProxy(getBackendUrl());
-  await startScenario({ apiUrl: proxy.url, product: { name: "Grissini" } });
-  await searchText("griss");
-  await expectText("Grissini");
-  proxy.chooseFault = jest.fn(() => "hang");
-
-  await typeText("Name, brand or barcode", "grissini torinesi");
-
-  await waitFor(() => expect(proxy.chooseFault).toHaveBeenCalled());
-  await expectText("Grissini");
-});
-
-test("a category tile lists its subcategories' products, and a subcategory narrows them", async () => {
-  await startScenario({ product: { name: "Chianti", categoryId: "wine" } });
-  await openTab("Search");
-
-  await tap("Drinks");
-  await expectText("Chianti");
-
-  await tap("Beer", "radio");
-  await expectText("No products found");
-});
-
-test("a suggested reference opens Add product pre-filled", async () => {
-  await startScenario();
-  await searchText("acme");
-
-  await tap(/^Pasta 500 g/);
-
-  expect(await screen.findByLabelText("Net quantity")).toHaveDisplayValue("500");
-});
 
 test("an unknown barcode is saved as a multipack, and the price sheet opens", async () => {
   const { findSavedProduct } = await openFilledForm();
@@ -123,8 +76,20 @@ test("an empty form shows an error beside each required field", async () => {
     "Enter the quantity",
     "Choose the unit",
     "Choose a category",
-  ])
+  ]) {
     await expectText(text);
+  }
+});
+
+test("a form that lacks only its unit scrolls to that error", async () => {
+  await startScenario();
+  await scanBarcode("8001234567903");
+  await screen.findByLabelText("Name");
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await tap("Save product");
+
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalled());
 });
 
 test("a failed save keeps what was typed", async () => {
@@ -161,7 +126,7 @@ test("leaving a changed form asks before discarding it", async () => {
   await expectText("Point at a barcode");
 });
 
-test("a barcode clash offers the existing product", async () => {
+test("a barcode conflict offers the existing product", async () => {
   const { product } = await openFilledForm();
   await typeText("Barcode", product.barcode);
 
@@ -171,20 +136,30 @@ test("a barcode clash offers the existing product", async () => {
   await expectText("Latest: Conad");
 });
 
-test("a failed upload saves the product without its photo, and a retry attaches it", async () => {
+async function saveWithFailedUpload() {
   const proxy = await startFaultProxy(getBackendUrl());
   proxy.chooseFault = ({ url }) => (url === "/media" ? 503 : undefined);
   const { phone, findSavedProduct } = await openFilledForm({ apiUrl: proxy.url });
   phone.adapters.photos.pickPhoto.mockResolvedValue(PHOTO);
   await tap("Add photo");
   await tap("Take a photo");
-
   await tap("Save product");
   await tap("Close");
-  expect(await findSavedProduct()).toMatchObject({ photoKey: null });
+  return { proxy, findSavedProduct };
+}
 
+test("a failed upload saves the product without its photo", async () => {
+  const { findSavedProduct } = await saveWithFailedUpload();
+
+  expect(await findSavedProduct()).toMatchObject({ photoKey: null });
+});
+
+test("Retry attaches the photo of a failed upload", async () => {
+  const { proxy, findSavedProduct } = await saveWithFailedUpload();
   proxy.chooseFault = () => undefined;
+
   await tap("Retry");
+
   await waitForValue(async () => (await findSavedProduct()).photoKey, expect.any(String));
 });
 
