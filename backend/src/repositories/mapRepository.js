@@ -4,7 +4,10 @@ import {
   PRICE_COLUMNS,
   joinPriceTables,
   mapPriceRow,
+  matchStoreIds,
+  selectLatestPerStore,
   selectStorePrices,
+  selectVisibleReports,
 } from "./priceFragments.js";
 import { createSnapshotLoader } from "./storeSnapshot.js";
 
@@ -25,10 +28,8 @@ export function listCurrentAmounts(database, scope) {
 }
 
 export async function listCurrentPrices(database, scope, storeIds) {
-  const prices = sql`
-    SELECT prices.id FROM unnest(${storeIds}::uuid[]) AS listed (id) CROSS JOIN LATERAL (
-      SELECT id FROM (${selectStorePrices(scope)}) AS prices WHERE store_id = listed.id OFFSET 0
-    ) AS prices`;
+  const prices = selectLatestPerStore(sql`
+    ${selectVisibleReports(scope)} AND ${matchStoreIds(sql`SELECT unnest(${storeIds}::uuid[])`)}`);
   const rows = await database.query(sql`SELECT ${PRICE_COLUMNS} FROM ${joinPriceTables(prices)}`);
   return rows.map((row) => mapPriceRow(row, scope));
 }

@@ -6,9 +6,9 @@ import { mapStoreRow, selectDistanceTo, selectStoreIdsInArea } from "./storeFrag
 export const IS_AT_ACTIVE_STORE = sql`
   store_id NOT IN (SELECT id FROM stores WHERE status = 'hidden')`;
 
-/** IS TRUE makes the area a hashed filter on the product's reports, never the driver of a join. */
-function matchStoresInArea(area) {
-  return sql`(store_id IN (${selectStoreIdsInArea(area)})) IS TRUE`;
+/** IS TRUE makes `storeIds` a hashed filter on a product's reports, never the driver of a join. */
+export function matchStoreIds(storeIds) {
+  return sql`(store_id IN (${storeIds})) IS TRUE`;
 }
 
 /**
@@ -27,7 +27,7 @@ export function selectVisibleReports({ productId, viewerId, days = CURRENT_PRICE
       AND status = 'active'
       AND observed_on >= ${getWindowStartDay(days)}
       AND (NOT is_private OR user_id = ${viewerId})
-      AND ${area ? matchStoresInArea(area) : IS_AT_ACTIVE_STORE}`;
+      AND ${area ? matchStoreIds(selectStoreIdsInArea(area)) : IS_AT_ACTIVE_STORE}`;
 }
 
 /** Keeps the latest of `reports` for each store. */
