@@ -16,13 +16,13 @@ import { database, guest, signIn } from "./support/testServer.js";
 
 const ITALY = "35,6,48,19";
 const user = await signIn();
-const widespreadProduct = await createProduct(user);
+const popularProduct = await createProduct(user);
 await database.query(sql`
   INSERT INTO stores (chain, name, address_text, lat, lng)
   SELECT 'Coop', 'Coop', '', 37 + index % 140 * 0.05, 10 + index / 140 * 0.05 FROM generate_series(1, 19000) AS index`);
 await database.query(sql`
   INSERT INTO price_reports (product_id, store_id, price_cents, observed_at)
-  SELECT ${widespreadProduct.id}, id, 99 + row_number() OVER (ORDER BY id), now() FROM stores ORDER BY id LIMIT 5000`);
+  SELECT ${popularProduct.id}, id, 99 + row_number() OVER (ORDER BY id), now() FROM stores ORDER BY id LIMIT 5000`);
 await database.query(sql`ANALYZE`);
 
 const getMarkers = (query) => guest.get("/map/markers").query(query).expect(200);
@@ -35,7 +35,7 @@ for (const bounds of [
   "41,12,41.4,12.3",
   "41,12,41.1,12.1",
 ]) {
-  for (const productId of [undefined, widespreadProduct.id]) {
+  for (const productId of [undefined, popularProduct.id]) {
     test(`bounds ${bounds} ${productId ? "with" : "without"} a product stay within 150 markers and 100 KB`, async () => {
       const { body, text } = await getMarkers({ bounds, productId });
 
@@ -51,13 +51,13 @@ test("the markers of the whole country stand for every store", async () => {
 });
 
 test("the markers of a product stand for every priced store", async () => {
-  const { markers } = (await getMarkers({ bounds: ITALY, productId: widespreadProduct.id })).body;
+  const { markers } = (await getMarkers({ bounds: ITALY, productId: popularProduct.id })).body;
 
   assert.equal(sumStoreCounts(markers), 5000);
 });
 
 test("a group of priced stores shows its lowest price", async () => {
-  const { markers } = (await getMarkers({ bounds: ITALY, productId: widespreadProduct.id })).body;
+  const { markers } = (await getMarkers({ bounds: ITALY, productId: popularProduct.id })).body;
 
   assert.equal(Math.min(...markers.map(({ price }) => price.priceCents)), 100);
 });

@@ -12,11 +12,11 @@ import {
 import { guest, signIn, signInModerator } from "./support/testServer.js";
 
 const owner = await signIn();
-const stranger = await signIn();
+const otherUser = await signIn();
 
 async function createPricedProduct() {
   const product = await createProduct(owner, { barcode: generateBarcode() });
-  await createPrice(stranger, { product });
+  await createPrice(otherUser, { product });
   return product;
 }
 
@@ -29,7 +29,7 @@ test("the creator changes the size while only they have priced the product", asy
 
 test("another user cannot rename a product", async () => {
   assertError(
-    await putProduct(stranger, await createProduct(owner), { name: "Penne" }),
+    await putProduct(otherUser, await createProduct(owner), { name: "Penne" }),
     403,
     "forbidden",
     "name",
@@ -38,7 +38,7 @@ test("another user cannot rename a product", async () => {
 
 test("another user cannot replace a brand", async () => {
   assertError(
-    await putProduct(stranger, await createProduct(owner), { brand: "Acme" }),
+    await putProduct(otherUser, await createProduct(owner), { brand: "Acme" }),
     403,
     "forbidden",
     "brand",
@@ -48,13 +48,13 @@ test("another user cannot replace a brand", async () => {
 for (const [field, missingValue, createValue] of [
   ["brand", null, () => "Acme"],
   ["categoryId", "other", () => "milk"],
-  ["photoKey", null, () => uploadPhoto(stranger)],
+  ["photoKey", null, () => uploadPhoto(otherUser)],
 ]) {
   test(`another user supplies a missing ${field}`, async () => {
     const product = await createProduct(owner, { [field]: missingValue });
     const value = await createValue();
 
-    assert.equal((await putProduct(stranger, product, { [field]: value })).body[field], value);
+    assert.equal((await putProduct(otherUser, product, { [field]: value })).body[field], value);
   });
 }
 
@@ -91,7 +91,7 @@ test("a moderator changes the size of a priced product", async () => {
 test("the edit rights of another user are the missing fields", async () => {
   const product = await createProduct(owner, { brand: null });
 
-  assert.deepEqual(await getBody(stranger, `/products/${product.id}/edit-rights`), {
+  assert.deepEqual(await getBody(otherUser, `/products/${product.id}/edit-rights`), {
     editableFields: ["brand", "photoKey"],
   });
 });
@@ -111,9 +111,9 @@ test("a public product cannot be deleted", async () => {
 });
 
 test("the id in the body cannot redirect an edit to another product", async () => {
-  const [own, foreign] = [await createProduct(stranger), await createProduct(owner)];
+  const [own, foreign] = [await createProduct(otherUser), await createProduct(owner)];
 
-  await putProduct(stranger, own, { id: foreign.id, name: "Penne" }).expect(200);
+  await putProduct(otherUser, own, { id: foreign.id, name: "Penne" }).expect(200);
 
   assert.deepEqual(await getBody(guest, `/products/${foreign.id}`), foreign);
 });

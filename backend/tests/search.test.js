@@ -25,7 +25,7 @@ for (const [name, brand, categoryId, barcode] of [
   await createProduct(user, { name, brand, categoryId, barcode });
 }
 
-const search = (query) => getBody(guest, "/products/search", query);
+const searchProducts = (query) => getBody(guest, "/products/search", query);
 const searchNames = async (query) =>
   (await listAllItems(guest, "/products/search", query)).map(({ name }) => name);
 
@@ -61,11 +61,11 @@ for (const q of ["zzzzqq", "%", "' OR 1=1 --", "\\", "🍝"]) {
 }
 
 test("a corrected search says what was searched", async () => {
-  assert.equal((await search({ q: "Mozarella" })).correctedQuery, "mozzarella");
+  assert.equal((await searchProducts({ q: "Mozarella" })).correctedQuery, "mozzarella");
 });
 
 test("a search with matches is not corrected", async () => {
-  assert.equal((await search({ q: "mozz" })).correctedQuery, null);
+  assert.equal((await searchProducts({ q: "mozz" })).correctedQuery, null);
 });
 
 test("a typo that one product has too also finds the common spelling", async () => {
@@ -73,7 +73,7 @@ test("a typo that one product has too also finds the common spelling", async () 
     await createProduct(user, { name });
   }
 
-  const { items } = await search({ q: "gorgonzolla", limit: 3 });
+  const { items } = await searchProducts({ q: "gorgonzolla", limit: 3 });
 
   assert.deepEqual(
     items.map(({ name }) => name),
@@ -163,7 +163,7 @@ async function createReference(name) {
 test("a matching reference is suggested when there are few results", async () => {
   const reference = await createReference("Crema di pistacchio");
 
-  assert.deepEqual((await search({ q: "pistachio" })).references, [reference]);
+  assert.deepEqual((await searchProducts({ q: "pistachio" })).references, [reference]);
 });
 
 test("the lookup returns a reference with its unitless quantity", async () => {
@@ -176,7 +176,7 @@ test("a reference that has become a product is no longer suggested", async () =>
   const { barcode } = await createReference("Gianduia");
   await createProduct(user, { name: "Gianduia", barcode });
 
-  assert.deepEqual((await search({ q: "gianduia" })).references, []);
+  assert.deepEqual((await searchProducts({ q: "gianduia" })).references, []);
 });
 
 test("a cursor of another list is refused", async () => {

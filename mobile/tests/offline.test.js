@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import {
-  createMarket,
+  createPriceFixtures,
   getBackendUrl,
   listPriceCents,
   moderateAsOtherUser,
@@ -27,13 +27,13 @@ async function queuePriceOffline({ phone, product }) {
 }
 
 test("after a cold start offline, a favourite that was never opened gets its store and verdict", async () => {
-  const market = await createMarket();
-  await market.user.send("PUT", `/favourites/${market.product.id}`);
-  const phone = await startPhone({ ...market, apiUrl: getBackendUrl() });
+  const fixtures = await createPriceFixtures();
+  await fixtures.user.send("PUT", `/favourites/${fixtures.product.id}`);
+  const phone = await startPhone({ ...fixtures, apiUrl: getBackendUrl() });
   await waitFor(() => expect(phone.readStoredText()).toContain("boundaryPrices"));
 
   await phone.restart({ isOnline: false });
-  await scanAndTypePrice(market.product, "1,20");
+  await scanAndTypePrice(fixtures.product, "1,20");
 
   await expectText("Good price · €0.20 above the lowest");
 });
@@ -50,7 +50,7 @@ test("after a cold start offline, a recently viewed product opens with its price
 });
 
 test("offline in a store, a favourite says where it is cheaper, from what was loaded at home", async () => {
-  const { user, product, position } = await createMarket();
+  const { user, product, position } = await createPriceFixtures();
   await user.send("PUT", `/favourites/${product.id}`);
   const home = { ...position, lat: position.lat - 0.02 };
   const phone = await startPhone({ user, position: home, apiUrl: getBackendUrl() });

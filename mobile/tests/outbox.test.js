@@ -10,7 +10,7 @@ import { fetchAllItems } from "@/api/requests";
 import { sendEntry } from "@/outbox/entries";
 import { createOutbox } from "@/outbox/outbox";
 import { startOutboxSender } from "@/outbox/outboxSender";
-import { createMarket, getBackendUrl, listPriceCents, postProduct } from "./support/backend";
+import { createPriceFixtures, getBackendUrl, listPriceCents, postProduct } from "./support/backend";
 import { startFaultProxy } from "./support/faultProxy";
 import { waitForValue } from "./support/interactions";
 import { createMemoryStorage } from "./support/phone";
@@ -22,8 +22,8 @@ afterEach(() => stopSender());
 
 /** Runs an outbox and its sender, without the screens, against the real backend behind a fault proxy. */
 async function startOutbox({ isOnline = true, timeoutMs } = {}) {
-  const market = await createMarket();
-  const { user, pam } = market;
+  const fixtures = await createPriceFixtures();
+  const { user, pam } = fixtures;
   const product = await postProduct(user);
   const proxy = await startFaultProxy(getBackendUrl());
   const httpClient = createHttpClient({ apiUrl: proxy.url, getToken: () => user.token, timeoutMs });

@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
-import { createMarket, getBackendUrl, postPrice, postProduct } from "./support/backend";
+import { createPriceFixtures, getBackendUrl, postPrice, postProduct } from "./support/backend";
 import {
   expectText,
   openProduct,
@@ -13,14 +13,14 @@ import { startPhone } from "./support/phone";
 import { startScenario } from "./support/scenario";
 
 async function openList(prepareList) {
-  const market = await createMarket();
-  await market.user.send("PUT", `/shopping-list/items/${market.product.id}`, { packCount: 2 });
-  await prepareList?.(market);
-  const phone = await startPhone({ ...market, apiUrl: getBackendUrl() });
+  const fixtures = await createPriceFixtures();
+  await fixtures.user.send("PUT", `/shopping-list/items/${fixtures.product.id}`, { packCount: 2 });
+  await prepareList?.(fixtures);
+  const phone = await startPhone({ ...fixtures, apiUrl: getBackendUrl() });
   await openTab("My Products");
   await tap(/^Shopping list/);
   await expectText(/^Cheapest within 5 km/);
-  return { ...market, phone };
+  return { ...fixtures, phone };
 }
 
 async function addRice(user) {

@@ -14,42 +14,42 @@ const CHAIN_FACTORS = {
   Pam: 1.22,
 };
 // The first stores of the table are those around the preview's position.
-const BUSY_STORE_COUNT = 8;
+const NEARBY_STORE_COUNT = 8;
 
-function isStocked(productIndex, storeIndex) {
-  const share = storeIndex < BUSY_STORE_COUNT ? 0.88 : 0.2;
-  return storeIndex < 2 || deriveFraction("stock", productIndex, storeIndex) < share;
+function hasReports(productIndex, storeIndex) {
+  const probability = storeIndex < NEARBY_STORE_COUNT ? 0.88 : 0.2;
+  return storeIndex < 2 || deriveFraction("stock", productIndex, storeIndex) < probability;
 }
 
 /** Each store has one recent report, and older ones on days that the product's stores share. */
-function listReportAges(product, deriveFor) {
+function listReportAges(product, drawFraction) {
   const offset = Math.floor(deriveFraction(product.id) * REPORT_INTERVAL_DAYS);
   const sharedAges = Array.from(
     { length: 25 },
     (_, index) => offset + (index + 1) * REPORT_INTERVAL_DAYS,
   );
   return [
-    deriveFor("recent") < 0.5 ? 0 : 5,
-    ...sharedAges.filter((age) => deriveFor("visit", age) < 0.6),
+    drawFraction("recent") < 0.5 ? 0 : 5,
+    ...sharedAges.filter((age) => drawFraction("visit", age) < 0.6),
   ];
 }
 
 function buildStoreReports(product, store, userIds) {
-  const deriveFor = (...parts) => deriveFraction(product.id, store.id, ...parts);
-  const shelfFactor = (CHAIN_FACTORS[store.chain] ?? 1.02) * (0.9 + 0.2 * deriveFor("shelf"));
-  return listReportAges(product, deriveFor).map((age) => {
-    const isPromo = deriveFor("promo", age) < 0.1;
+  const drawFraction = (...parts) => deriveFraction(product.id, store.id, ...parts);
+  const shelfFactor = (CHAIN_FACTORS[store.chain] ?? 1.02) * (0.9 + 0.2 * drawFraction("shelf"));
+  return listReportAges(product, drawFraction).map((age) => {
+    const isPromo = drawFraction("promo", age) < 0.1;
     const inflationFactor = 1 - (0.07 * age) / 365;
     const cents = product.typicalCents * shelfFactor * inflationFactor * (isPromo ? 0.8 : 1);
     return {
       product_id: product.id,
       store_id: store.id,
-      user_id: userIds[Math.floor(deriveFor("user", age) ** 2 * userIds.length)],
+      user_id: userIds[Math.floor(drawFraction("user", age) ** 2 * userIds.length)],
       // Shelf prices end in 5 or 9.
       price_cents: Math.floor(cents / 10) * 10 + (cents % 10 < 5 ? 5 : 9),
       is_promo: isPromo,
       observed_at: new Date(
-        Date.now() - age * MILLISECONDS_PER_DAY - deriveFor("time", age) * 600_000,
+        Date.now() - age * MILLISECONDS_PER_DAY - drawFraction("time", age) * 600_000,
       ),
     };
   });
@@ -59,7 +59,7 @@ function buildStoreReports(product, store, userIds) {
 export async function insertDemoPrices(transaction, userIds) {
   const reports = DEMO_PRODUCTS.flatMap((product, productIndex) =>
     DEMO_STORES.filter(
-      (_store, storeIndex) => product.typicalCents > 0 && isStocked(productIndex, storeIndex),
+      (_store, storeIndex) => product.typicalCents > 0 && hasReports(productIndex, storeIndex),
     ).flatMap((store) => buildStoreReports(product, store, userIds)),
   );
   await transaction.query({

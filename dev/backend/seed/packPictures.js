@@ -4,26 +4,26 @@ import { encodeJpeg } from "../../../backend/src/utils/photoEncoding.js";
 import { deriveId } from "./identifiers.js";
 
 const PICTURE_PIXELS = 512;
-const LABEL = "#fffaf0";
+const LABEL_COLOR = "#fffaf0";
 
-const drawEmblem = (y, accent) =>
-  `<circle cx="50" cy="${y}" r="12" fill="${LABEL}"/><circle cx="50" cy="${y}" r="6.5" fill="${accent}"/>`;
+const drawLogo = (y, accent) =>
+  `<circle cx="50" cy="${y}" r="12" fill="${LABEL_COLOR}"/><circle cx="50" cy="${y}" r="6.5" fill="${accent}"/>`;
 
 const drawLabel = ({ x, y, width, height }, accent) =>
-  `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${LABEL}"/>
+  `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${LABEL_COLOR}"/>
    <circle cx="50" cy="${y + height / 2}" r="${Math.min(width, height) * 0.27}" fill="${accent}"/>`;
 
 // Each shape stands on y = 88 of a 100 × 100 canvas.
 const SHAPES = {
   box: (color, accent) => `
     <rect x="30" y="12" width="40" height="76" rx="2" fill="${color}"/>
-    <rect x="37" y="24" width="26" height="12" rx="6" fill="${LABEL}"/>
+    <rect x="37" y="24" width="26" height="12" rx="6" fill="${LABEL_COLOR}"/>
     <rect x="37" y="52" width="26" height="26" rx="4" fill="${accent}"/>
     <path d="M42 54v22M47 54v22M53 54v22M58 54v22" stroke="#000" stroke-opacity=".14" stroke-width="1.5"/>`,
   bag: (color, accent) => `
     <path d="M30 20h40l5 68H25z" fill="${color}"/>
     <rect x="29" y="14" width="42" height="8" rx="1" fill="${color}"/>
-    <rect x="29" y="14" width="42" height="8" rx="1" opacity=".22"/>${drawEmblem(55, accent)}`,
+    <rect x="29" y="14" width="42" height="8" rx="1" opacity=".22"/>${drawLogo(55, accent)}`,
   bottle: (color, accent) => `
     <rect x="44" y="8" width="12" height="7" rx="1.5" fill="${accent}"/>
     <path d="M45 15h10v11c0 7 9 9 9 19v39a4 4 0 0 1-4 4H40a4 4 0 0 1-4-4V45c0-10 9-12 9-19z" fill="${color}"/>
@@ -40,14 +40,14 @@ const SHAPES = {
   can: (color, accent) => `
     <rect x="28" y="32" width="44" height="54" fill="${color}"/>
     <rect x="26.5" y="28" width="47" height="5" rx="2.5" fill="#aab2b8"/>
-    <rect x="26.5" y="83" width="47" height="5" rx="2.5" fill="#aab2b8"/>${drawEmblem(58, accent)}`,
+    <rect x="26.5" y="83" width="47" height="5" rx="2.5" fill="#aab2b8"/>${drawLogo(58, accent)}`,
   tub: (color, accent) => `
     <path d="M24 42h52l-6 43a3 3 0 0 1-3 3H33a3 3 0 0 1-3-3z" fill="${color}"/>
-    <rect x="21" y="34" width="58" height="9" rx="3" fill="${accent}"/>${drawEmblem(65, accent)}`,
+    <rect x="21" y="34" width="58" height="9" rx="3" fill="${accent}"/>${drawLogo(65, accent)}`,
   tray: (color, accent) => `
     <rect x="15" y="32" width="70" height="56" rx="7" fill="${color}"/>
-    <rect x="21" y="50" width="58" height="32" rx="5" fill="${LABEL}"/>
-    <rect x="36" y="38" width="28" height="6" rx="3" fill="${LABEL}"/>
+    <rect x="21" y="50" width="58" height="32" rx="5" fill="${LABEL_COLOR}"/>
+    <rect x="36" y="38" width="28" height="6" rx="3" fill="${LABEL_COLOR}"/>
     <g fill="${accent}"><circle cx="34" cy="66" r="9"/><circle cx="50" cy="66" r="9"/><circle cx="66" cy="66" r="9"/></g>`,
 };
 

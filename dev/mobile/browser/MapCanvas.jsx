@@ -4,8 +4,8 @@ import { useTheme } from "react-native-paper";
 
 const SETTLE_DELAY_MS = 100;
 const BACKDROPS = {
-  light: { ground: "#ecefe9", street: "#ffffff" },
-  dark: { ground: "#22272b", street: "#31383e" },
+  light: { background: "#ecefe9", street: "#ffffff" },
+  dark: { background: "#22272b", street: "#31383e" },
 };
 const USER_DOT = {
   width: 14,
@@ -17,7 +17,7 @@ const USER_DOT = {
   pointerEvents: "none",
 };
 
-function drawStreets({ ground, street }) {
+function drawStreets({ background, street }) {
   const drawLines = (angle, width, gap) =>
     `repeating-linear-gradient(${angle}deg, ${street} 0 ${width}px, transparent ${width + 1}px ${gap}px)`;
   return [
@@ -25,7 +25,7 @@ function drawStreets({ ground, street }) {
     drawLines(165, 11, 290),
     drawLines(75, 3, 72),
     drawLines(165, 3, 97),
-    ground,
+    background,
   ].join();
 }
 

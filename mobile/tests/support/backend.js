@@ -103,7 +103,7 @@ export async function moderateAsOtherUser(targetType, target, action, body) {
 }
 
 /** A product costs 100 cents at Lidl, 800 m from `position`, and 200 at Conad. Pam is 40 m away. */
-export async function createMarket(productFields) {
+export async function createPriceFixtures(productFields) {
   const contributor = await createUser();
   const position = generatePosition();
   const product = await postProduct(contributor, productFields);

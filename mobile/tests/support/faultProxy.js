@@ -18,9 +18,12 @@ export async function startFaultProxy(backendUrl) {
     const upstream = http.request(
       backendUrl + request.url,
       { method: request.method, headers: request.headers },
-      (answer) => {
+      (upstreamResponse) => {
         if (fault === "dropResponse") response.destroy();
-        else answer.pipe(response.writeHead(answer.statusCode, answer.headers));
+        else
+          upstreamResponse.pipe(
+            response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers),
+          );
       },
     );
     request.pipe(upstream).on("error", () => response.destroy());

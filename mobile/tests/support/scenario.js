@@ -1,12 +1,15 @@
 import { screen } from "@testing-library/react-native";
-import { createMarket, getBackendUrl, postProduct } from "./backend";
+import { createPriceFixtures, getBackendUrl, postProduct } from "./backend";
 import { expectText, openTab, tap } from "./interactions";
 import { startPhone } from "./phone";
 
-/** Creates a market on the real backend and starts a signed-in phone in it. `options` override the phone's. */
+/** Creates the price fixtures on the real backend and starts a signed-in phone. `options` override the phone's. */
 export async function startScenario({ product, ...options } = {}) {
-  const market = await createMarket(product);
-  return { ...market, phone: await startPhone({ ...market, apiUrl: getBackendUrl(), ...options }) };
+  const fixtures = await createPriceFixtures(product);
+  return {
+    ...fixtures,
+    phone: await startPhone({ ...fixtures, apiUrl: getBackendUrl(), ...options }),
+  };
 }
 
 export async function showPersonalProduct() {

@@ -52,5 +52,10 @@ const styles = StyleSheet.create({
     borderRadius: 24,
   },
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.side },
-  scrollContent: { gap: 8, paddingHorizontal: SPACING.side, minHeight: TOUCH_TARGET },
+  scrollContent: {
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: SPACING.side,
+    minHeight: TOUCH_TARGET,
+  },
 });

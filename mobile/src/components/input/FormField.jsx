@@ -31,11 +31,7 @@ export function FormField({ control, name, rules, label, hint, isInSheet, style,
   } = useController({ control, name, rules });
   return (
     <View style={style}>
-      {isLabelAbove && (
-        <SecondaryText aria-hidden style={styles.label}>
-          {label}
-        </SecondaryText>
-      )}
+      {isLabelAbove && <SecondaryText style={styles.label}>{label}</SecondaryText>}
       <TextInput
         ref={ref}
         mode="outlined"
@@ -58,5 +54,5 @@ export function FormField({ control, name, rules, label, hint, isInSheet, style,
 const styles = StyleSheet.create({
   outline: { borderRadius: RADII.control },
   label: { paddingHorizontal: 4, paddingVertical: 4 },
-  message: { minHeight: 22, paddingHorizontal: 4, paddingTop: 3 },
+  message: { minHeight: 24, paddingHorizontal: 4, paddingTop: 2, paddingBottom: 4 },
 });

@@ -19,7 +19,7 @@ export function MapHeader({ productQuery, markersQuery, onClearProduct }) {
   const { data, error, isLoading } = markersQuery;
   const subtitle = data
     ? t("map.storeCount", { count: data.storeCount })
-    : t(isLoading ? "common.loading" : "map.unavailable");
+    : t(isLoading && isOnline ? "common.loading" : "map.unavailable");
   const clearButton = productQuery.isEnabled && (
     <IconButton
       icon="close"

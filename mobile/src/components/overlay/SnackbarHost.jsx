@@ -19,8 +19,6 @@ const DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 /** Clears both the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 78;
-/** Clears the header. */
-const TOP_OFFSET = 46;
 
 function Snackbar({ message, icon = "check-circle", isError, product, action }) {
   const { feedbackStore } = useServices();
@@ -84,7 +82,7 @@ export function SnackbarHost() {
         style={[
           styles.host,
           snackbar.isAtTop
-            ? { top: insets.top + TOP_OFFSET }
+            ? { top: insets.top + SPACING.gap }
             : { bottom: insets.bottom + BOTTOM_OFFSET },
         ]}
       >
