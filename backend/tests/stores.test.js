@@ -117,3 +117,17 @@ test("a new chain is suggested at once, whatever its apostrophes and accents", a
 
   assert.deepEqual((await getBody(guest, "/chains", { q: "dipiu" })).items, ["Di’Più"]);
 });
+
+test("a store is found behind many that are nearer and earlier by name", async () => {
+  const position = generatePosition();
+  for (let index = 0; index < 35; index += 1) {
+    await createStore(user, moveNorth(position, 60 * index));
+  }
+  const store = await createStore(user, { name: "Zuccotti", ...moveNorth(position, 3000) });
+
+  for (const near of [formatNear(position), undefined]) {
+    const { items } = await getBody(guest, "/stores", { q: "zucc", near, limit: 1 });
+
+    assert.deepEqual(listIds(items), [store.id]);
+  }
+});

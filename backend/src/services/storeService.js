@@ -2,6 +2,7 @@ import { normalizeText } from "@cartellino/domain/text";
 import { ApiError } from "../errors/apiError.js";
 import { loadChains } from "../repositories/chainRepository.js";
 import * as storeRepository from "../repositories/storeRepository.js";
+import { listNearestStores, listStoresByName } from "../repositories/storeSearchRepository.js";
 import {
   NUMBER_SORT_KEY,
   TEXT_SORT_KEY,
@@ -37,7 +38,7 @@ export async function getStore({ database }, storeId) {
 
 export async function listStores({ database }, { near, q, cursor, limit }) {
   const after = decodeCursor(cursor, near ? NUMBER_SORT_KEY : TEXT_SORT_KEY);
-  const listRows = near ? storeRepository.listNearestStores : storeRepository.listStoresByName;
+  const listRows = near ? listNearestStores : listStoresByName;
   return buildPage(await listRows(database, { near, text: q, after, rowCount: limit + 1 }), limit);
 }
 

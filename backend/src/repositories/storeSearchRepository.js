@@ -1,0 +1,58 @@
+import sql from "sql-template-tag";
+import { includeIf, inlineInteger } from "./sqlFragments.js";
+import { STORE_COLUMNS, mapStoreRow, selectDistanceTo } from "./storeFragments.js";
+
+const CANDIDATES_PER_ROW = 16;
+
+/**
+ * Lists a page of the active stores that match `page.text`. Common text, such as "via", fills the page
+ * from the first stores in `order`. Rare text uses the search index.
+ * @param {object} order `sortValue` is the sorted expression, and `selectFirst(stores, count)` reads
+ *   at least `count` of `stores` from its index
+ */
+async function listMatchingStores(database, { sortValue, selectFirst }, page) {
+  const { near, text, after, rowCount } = page;
+  async function readPage(candidates) {
+    const rows = await database.query(sql`
+      SELECT ${STORE_COLUMNS}, sort_value FROM (${candidates}) AS stores
+      ORDER BY sort_value, store_id LIMIT ${inlineInteger(rowCount)}`);
+    return rows.map((row) => ({
+      item: mapStoreRow(row, near),
+      sortKey: { value: row.sort_value, id: row.store_id },
+    }));
+  }
+
+  const stores = sql`
+    SELECT *, ${sortValue} AS sort_value FROM stores WHERE status = 'active'
+    ${includeIf(after, () => sql`AND (${sortValue}, id) > (${after.value}, ${after.id})`)}`;
+  if (!text) return readPage(selectFirst(stores, rowCount));
+
+  // LIKE tests the same prefixes as the index, and much faster than building a row's keys.
+  const firstMatches = sql`
+    SELECT * FROM (${selectFirst(stores, CANDIDATES_PER_ROW * rowCount)}) AS candidates
+    WHERE ' ' || array_to_string(search_words, ' ')
+      LIKE ALL (ARRAY(SELECT '% ' || unnest(split_words(${text})) || '%'))`;
+  const rows = await readPage(selectFirst(firstMatches, rowCount));
+  if (rows.length === rowCount) return rows;
+  // OFFSET 0 keeps the match on the search index, whatever the order.
+  return readPage(
+    sql`${stores} AND list_search_keys('', search_words) @> split_words(${text}) OFFSET 0`,
+  );
+}
+
+export function listNearestStores(database, page) {
+  // The index orders by distance alone, so ties are fetched whole and ordered by id afterwards.
+  const selectFirst = (stores, count) =>
+    sql`${stores} ORDER BY sort_value FETCH FIRST ${inlineInteger(count)} ROWS WITH TIES`;
+  return listMatchingStores(
+    database,
+    { sortValue: selectDistanceTo(page.near), selectFirst },
+    page,
+  );
+}
+
+export function listStoresByName(database, page) {
+  const selectFirst = (stores, count) =>
+    sql`${stores} ORDER BY sort_value, id LIMIT ${inlineInteger(count)}`;
+  return listMatchingStores(database, { sortValue: sql`name`, selectFirst }, page);
+}
