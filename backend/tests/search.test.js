@@ -189,3 +189,16 @@ test("a cursor of another list is refused", async () => {
     "cursor",
   );
 });
+
+test("a connective must match in a long search too", async () => {
+  const author = await signIn();
+  await createProduct(author, { name: "Vellutata zucca carote patate" });
+  const { name } = await createProduct(author, { name: "Vellutata zucca carote con patate" });
+
+  const { items } = await searchProducts({ q: "vellutata zucca con patate" });
+
+  assert.deepEqual(
+    items.map((item) => item.name),
+    [name],
+  );
+});

@@ -1,12 +1,16 @@
 import sql from "sql-template-tag";
 import { IS_LISTED, mapProductRow, selectProductColumns } from "./productFragments.js";
 import { REFERENCE_COLUMNS, mapReferenceRow } from "./referenceRepository.js";
-import { includeIf, inlineInteger } from "./sqlFragments.js";
+import { includeIf, inlineInteger, matchWordPrefixes } from "./sqlFragments.js";
 import { matchKnownPrefixes } from "./vocabularyRepository.js";
 
 // The tiers and the key format are defined in the search migration.
 const PRICED_TIERS = ["0", "1", "2", "3"];
 const UNPRICED_TIERS = ["4", "5", "6", "7"];
+
+// Their long index entries double a search's time. Beside enough other words, they only filter the rows.
+const STOP_WORDS = ["di", "d", "e", "al", "con"];
+const MIN_KEY_WORD_COUNT = 3;
 
 /** A pass reads one tier. The whole-word passes of a group of tiers precede its prefix passes. */
 function listPasses(tiers) {
@@ -40,6 +44,15 @@ function selectCategoryIds(categoryId) {
   return sql`ARRAY(SELECT id FROM categories WHERE ${categoryId} IN (id, parent_id))`;
 }
 
+/** Selects the `words` of `text`, and the `key_words` among them that are looked up in the index. */
+function selectSearchWords(text) {
+  return sql`
+    SELECT words, words <> '{}' AND ${matchKnownPrefixes(sql`words`)} AS can_match,
+      CASE WHEN cardinality(other_words) >= ${MIN_KEY_WORD_COUNT} THEN other_words ELSE words END AS key_words
+    FROM split_words(${text}) AS words,
+      LATERAL (SELECT ARRAY(SELECT word FROM unnest(words) AS word WHERE word <> ALL(${STOP_WORDS}))) AS others (other_words)`;
+}
+
 /**
  * Finds the rows of `source` that have a word starting with each word of `text`, in `categoryId`.
  * The lateral join runs the passes in order, and LIMIT ends it when the page is full.
@@ -55,10 +68,7 @@ export async function searchByWords(database, source, { text, categoryId, after,
   const limit = inlineInteger(rowCount);
 
   const rows = await database.query(sql`
-    WITH search AS MATERIALIZED (
-      SELECT words, words <> '{}' AND ${matchKnownPrefixes(sql`words`)} AS can_match
-      FROM split_words(${text}) AS words
-    )
+    WITH search AS MATERIALIZED (${selectSearchWords(text)})
     SELECT ${source.selectColumns()}, pass.index AS pass_index, rank, ${idColumn} AS row_id
     FROM unnest(
       ${passes.map(({ tier }) => tier)}::text[], ${passes.map(({ keySuffix }) => keySuffix)}::text[]
@@ -70,8 +80,9 @@ export async function searchByWords(database, source, { text, categoryId, after,
           text,
           () => sql`
             AND (SELECT can_match FROM search)
-            AND ${keys} @> ARRAY(SELECT pass.tier || unnest(words) || pass.key_suffix FROM search)
-            AND (pass.key_suffix = '.' OR NOT search_words @> (SELECT words FROM search))`,
+            AND ${keys} @> ARRAY(SELECT pass.tier || unnest(key_words) || pass.key_suffix FROM search)
+            AND (pass.key_suffix = '.') = (search_words @> (SELECT words FROM search))
+            AND ((SELECT key_words = words FROM search) OR ${matchWordPrefixes(sql`(SELECT words FROM search)`)})`,
         )}
         ${includeIf(
           categoryId || !text,

@@ -22,3 +22,9 @@ export function joinById(table, id) {
 export function selectMicroseconds(column) {
   return sql`(extract(epoch FROM ${column}) * 1000000)::bigint`;
 }
+
+/** Tests without an index that each of `prefixes`, a text array, starts one of `search_words`. */
+export function matchWordPrefixes(prefixes) {
+  return sql`
+    ' ' || array_to_string(search_words, ' ') LIKE ALL (ARRAY(SELECT '% ' || unnest(${prefixes}) || '%'))`;
+}

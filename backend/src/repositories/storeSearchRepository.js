@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { includeIf, inlineInteger } from "./sqlFragments.js";
+import { includeIf, inlineInteger, matchWordPrefixes } from "./sqlFragments.js";
 import { STORE_COLUMNS, mapStoreRow, selectDistanceTo } from "./storeFragments.js";
 
 const CANDIDATES_PER_ROW = 16;
@@ -27,11 +27,9 @@ async function listMatchingStores(database, { sortValue, selectFirst }, page) {
     ${includeIf(after, () => sql`AND (${sortValue}, id) > (${after.value}, ${after.id})`)}`;
   if (!text) return readPage(selectFirst(stores, rowCount));
 
-  // LIKE tests the same prefixes as the index, and much faster than building a row's keys.
   const firstMatches = sql`
     SELECT * FROM (${selectFirst(stores, CANDIDATES_PER_ROW * rowCount)}) AS candidates
-    WHERE ' ' || array_to_string(search_words, ' ')
-      LIKE ALL (ARRAY(SELECT '% ' || unnest(split_words(${text})) || '%'))`;
+    WHERE ${matchWordPrefixes(sql`split_words(${text})`)}`;
   const rows = await readPage(selectFirst(firstMatches, rowCount));
   if (rows.length === rowCount) return rows;
   // OFFSET 0 keeps the match on the search index, whatever the order.
