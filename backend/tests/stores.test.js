@@ -131,3 +131,16 @@ test("a store is found behind many that are nearer and earlier by name", async (
     assert.deepEqual(listIds(items), [store.id]);
   }
 });
+
+test("without a position, names that start with the text come before other matches", async () => {
+  await createStore(user, { name: "Aldi", addressText: "Via Tiglio 1" });
+  await createStore(user, { name: "Unes", addressText: "Via Tiglio 2" });
+  await createStore(user, { name: "Tigros" });
+
+  const stores = await listAllItems(guest, "/stores", { q: "tig" });
+
+  assert.deepEqual(
+    stores.map(({ name }) => name),
+    ["Tigros", "Unes", "Aldi"],
+  );
+});

@@ -49,8 +49,12 @@ export function listNearestStores(database, page) {
   );
 }
 
+/** The alphabetical order starts at `page.text` and wraps around, so names that start with it lead. */
 export function listStoresByName(database, page) {
-  const selectFirst = (stores, count) =>
-    sql`${stores} ORDER BY sort_value, id LIMIT ${inlineInteger(count)}`;
-  return listMatchingStores(database, { sortValue: sql`name`, selectFirst }, page);
+  const lowerName = sql`(lower(name) COLLATE "C")`;
+  const isBeforeText = sql`(${lowerName} < lower(${page.text}))`;
+  const sortValue = sql`(${isBeforeText}::integer || ${lowerName})`;
+  const selectFirst = (stores, count) => sql`
+    ${stores} AND NOT ${isBeforeText} ORDER BY ${lowerName}, id LIMIT ${inlineInteger(count)}`;
+  return listMatchingStores(database, { sortValue, selectFirst }, page);
 }
