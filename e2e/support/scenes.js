@@ -33,10 +33,16 @@ export function defineScene(name, { signIn, hasKeyboard, ...phoneOptions }, arra
       const phone = await startPhone({ ...phoneOptions, profile });
       if (signIn) await phone.signIn(signIn);
 
-      await expect(await arrange(phone)).toBeVisible();
-
-      if (hasKeyboard) await phone.page.evaluate(reserveKeyboardSpace, KEYBOARD_HEIGHT);
+      const marker = await arrange(phone);
+      await expect(marker).toBeVisible();
       await phone.page.waitForTimeout(SETTLE_DELAY_MS);
+      // The refetch that follows the socket's opening can show a skeleton for a moment.
+      await expect(marker).toBeVisible();
+
+      if (hasKeyboard) {
+        await phone.page.evaluate(reserveKeyboardSpace, KEYBOARD_HEIGHT);
+        await phone.page.waitForTimeout(SETTLE_DELAY_MS);
+      }
       if (profile.fontScale) {
         await phone.page.evaluate(scaleText, profile.fontScale);
         await phone.page.waitForTimeout(SETTLE_DELAY_MS);
