@@ -19,11 +19,13 @@ export async function startFaultProxy(backendUrl) {
       backendUrl + request.url,
       { method: request.method, headers: request.headers },
       (upstreamResponse) => {
-        if (fault === "dropResponse") response.destroy();
-        else
+        if (fault === "dropResponse") {
+          response.destroy();
+        } else {
           upstreamResponse.pipe(
             response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers),
           );
+        }
       },
     );
     request.pipe(upstream).on("error", () => response.destroy());
