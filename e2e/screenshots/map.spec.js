@@ -1,5 +1,5 @@
-import { buildScript } from "../../dev/scripted/scripts.js";
-import { buildDemoPath, openFromProfile } from "../support/flows.js";
+import { LONGEST_RESPONSES, buildScript } from "../../dev/scripted/scripts.js";
+import { SCRIPTED_PRODUCT_PATH, buildDemoPath, openFromProfile } from "../support/flows.js";
 import { defineScene } from "../support/scenes.js";
 
 defineScene("map-stores", {}, async (phone) => {
@@ -23,6 +23,21 @@ defineScene("map-product", { path: buildDemoPath() }, async (phone) => {
   await phone.tap(/^Conad/);
   return phone.findText(phone.t("map.directions"));
 });
+
+defineScene(
+  "map-prices-elsewhere",
+  {
+    path: SCRIPTED_PRODUCT_PATH,
+    script: buildScript("empty", {
+      ...LONGEST_RESPONSES,
+      "GET /map/markers": { body: { markers: [], storeCount: 0 } },
+    }),
+  },
+  async (phone) => {
+    await phone.tap(phone.t("product.showOnMap"));
+    return phone.findText(phone.t("map.pricesElsewhere"));
+  },
+);
 
 defineScene("map-location-denied", { query: { location: "blocked" } }, async (phone) => {
   await phone.openTab("Map");

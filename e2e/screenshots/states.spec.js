@@ -28,6 +28,7 @@ const SCREENS = {
     options: FROM_PRODUCT,
     openScreen: (phone) => phone.tap(phone.t("product.showOnMap")),
     emptyKey: "map.noPrices",
+    offlineKey: "states.offlineBanner.zero",
   },
   search: {
     options: {},
@@ -57,7 +58,10 @@ const SCREENS = {
   },
 };
 
-for (const [screenName, { options, openScreen, emptyKey }] of Object.entries(SCREENS)) {
+for (const [
+  screenName,
+  { options, openScreen, emptyKey, offlineKey = "states.offline.title" },
+] of Object.entries(SCREENS)) {
   function defineState(stateName, script, findMarker) {
     defineScene(`${screenName}-${stateName}`, { ...options, script }, async (phone) => {
       await openScreen(phone);
@@ -74,9 +78,7 @@ for (const [screenName, { options, openScreen, emptyKey }] of Object.entries(SCR
   defineState("offline", buildScript("slow", PRODUCT_RESPONSES), async (phone) => {
     await findLoadingMarker(phone).waitFor();
     await phone.setOffline(true);
-    return phone.findText(
-      phone.t(screenName === "map" ? "states.offlineBanner.zero" : "states.offline.title"),
-    );
+    return phone.findText(phone.t(offlineKey));
   });
   // The list of devices always holds the current one.
   if (!emptyKey) continue;

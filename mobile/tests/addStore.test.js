@@ -1,15 +1,27 @@
-import { screen } from "@testing-library/react-native";
-import { expectText, moveMapTo, scanAndTypePrice, tap, typeText } from "./support/interactions";
+import { screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
+import {
+  expectText,
+  moveMapTo,
+  openTab,
+  scanAndTypePrice,
+  tap,
+  typeText,
+} from "./support/interactions";
 import { startScenario } from "./support/scenario";
+
+async function fillStoreForm(chain) {
+  await typeText("Chain", chain);
+  await typeText("Store name", `${chain} Centro`);
+  await typeText("Address", "Via Verdi 2, Parma");
+}
 
 async function fillStoreFormFromSheet(chain) {
   const scenario = await startScenario();
   await scanAndTypePrice(scenario.product, "1,29");
   await tap(/Change/);
   await tap("Add store");
-  await typeText("Chain", chain);
-  await typeText("Store name", `${chain} Centro`);
-  await typeText("Address", "Via Verdi 2, Parma");
+  await fillStoreForm(chain);
   return scenario;
 }
 
@@ -57,4 +69,16 @@ test("a pin outside Italy is refused with a message", async () => {
   await tap("Save store");
 
   await expectText(/The pin is outside Italy/);
+});
+
+test("a form that lacks only its pin scrolls to that error", async () => {
+  await startScenario();
+  await openTab("Map");
+  await tap("Add store");
+  await fillStoreForm("Crai");
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await tap("Save store");
+
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 }));
 });

@@ -5,6 +5,7 @@ import { moderateAsOtherUser, postProduct } from "./support/backend";
 import {
   expectNoText,
   expectText,
+  openProduct,
   openTab,
   readBarcodes,
   scanBarcode,
@@ -29,14 +30,23 @@ test("a misread with a valid check digit opens nothing; the code read twice does
   await expectNoText("Misread");
 });
 
-test("ten reads of one code open the product once, and scanning resumes on return", async () => {
+test("ten reads of one code open the product once", async () => {
   const { product } = await startScenario();
 
   await readBarcodes(...Array(10).fill(product.barcode));
 
   await tap("Close");
   await tap("Back");
+  await expectText("Point at a barcode");
+});
+
+test("the same code can be scanned again after returning to the scanner", async () => {
+  const { product } = await startScenario();
+  await openProduct(product);
+  await tap("Back");
+
   await scanBarcode(product.barcode);
+
   await waitForValue(countPriceSheets, 1);
 });
 

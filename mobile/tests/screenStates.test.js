@@ -63,3 +63,18 @@ test("after a render error, Start again returns to the scanner", async () => {
 
   await expectText("Point at a barcode");
 });
+
+test("an empty map claims no prices elsewhere while the product's summary is unknown", async () => {
+  await startScriptedPhone(
+    buildScript("empty", {
+      ...PRODUCT_RESPONSES,
+      "GET /products/:id/price-summary": { isHanging: true },
+    }),
+  );
+  await openProduct(PRODUCT);
+
+  await tap("Show on map");
+
+  await expectText("No prices in this area");
+  expect(screen.queryAllByText("It has prices elsewhere").length).toBe(0);
+});

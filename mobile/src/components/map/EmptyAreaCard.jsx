@@ -13,6 +13,7 @@ export function EmptyAreaCard({ productId, center, onFound, onAddStore }) {
   const requireSignIn = useRequireSignIn();
   const findNearest = useFindNearestPrice(productId);
   const { national } = usePriceSummaries(productId);
+  if (productId && !national) return null;
 
   function getContent() {
     if (!productId) {
